@@ -1,0 +1,4 @@
+export * from './historyEditing';
+export * from './historyValidation';
+export * from './statusChange';
+export * from './usage';

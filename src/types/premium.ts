@@ -1,0 +1,14 @@
+import type { Timestamp } from './records';
+
+export interface Entitlement {
+  isPremium: boolean;
+  expiresAt: Timestamp | null;
+  checkedAt: Timestamp;
+}
+
+export interface Plan {
+  id: string;
+  period: 'month' | 'year';
+  /** Formatted by the store in the user's currency. */
+  displayPrice: string;
+}
