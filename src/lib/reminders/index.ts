@@ -1,0 +1,2 @@
+export * from './reminderState';
+export * from './schedulePlan';
