@@ -1,0 +1,8 @@
+import { writeFile } from 'node:fs/promises';
+
+import { buildOpenApiDocument } from './openApiDocument.js';
+
+await writeFile(
+  new URL('../openapi.json', import.meta.url),
+  `${JSON.stringify(buildOpenApiDocument(), null, 2)}\n`,
+);
