@@ -1,0 +1,9 @@
+export function appendToKey<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}
+
+export function removeDuplicates<Value>(values: readonly Value[]): Value[] {
+  return Array.from(new Set(values));
+}

@@ -1,0 +1,31 @@
+export { CATALOG_GROUPS } from './catalog';
+export type { CatalogGroup, CatalogIngredient, GroupId, IngredientRole } from './catalog/types';
+export { getCatalogGroup, getCatalogIngredient, listGroupMembers } from './catalogIndex';
+export { compareIngredients, type IngredientComparison } from './compareIngredients';
+export { checkLabel, type LabelFindings, type LabelReport } from './matching/checkLabel';
+export { findRuleMatches } from './matching/findRuleMatches';
+export { buildRuleIndex, type RuleIndex } from './matching/ruleIndex';
+export type { UnitemisedFragrance } from './matching/unitemisedFragrance';
+export { listNormalisedIngredients, listNormalisedKeys } from './normalisedFields';
+export { parseIngredientList } from './parser/parseIngredientList';
+export {
+  findPatterns,
+  type IngredientPattern,
+  type PatternIngredient,
+  type PatternProduct,
+  type PatternReport,
+  type ProductOutcome,
+} from './patterns/findPatterns';
+export {
+  checkProductLabel,
+  findProductsWithEntry,
+  getProductEntries,
+  getProductFindings,
+  groupProductsByRule,
+  type RuleProducts,
+} from './productLabels';
+export { describeName, findDuplicateRule, type NameDescription } from './ruleNames';
+export { matchesIngredientQuery } from './searchIngredients';
+export { type CatalogSuggestion, suggestCatalogNames } from './suggestCatalogNames';
+export { normaliseName } from './text/normaliseName';
+export type { IngredientEntry, MatchableRule, MatchConfidence, RuleMatch } from './types';

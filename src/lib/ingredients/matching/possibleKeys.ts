@@ -1,0 +1,83 @@
+import { memoiseByObject } from '../cache';
+import { findCatalogRecord, FRAGRANCE_CATALOG_ID, isCatalogKey, resolveKey } from '../catalogIndex';
+import { listAnnotations } from '../parser/brackets';
+import { MAX_NAME_LENGTH } from '../parser/parseName';
+import { getLastWord, isCompoundName } from '../parser/synonyms';
+import { hasCjkCharacter } from '../text/cleanText';
+import { foldText, toLookupKey } from '../text/lookupKey';
+import type { ParsedName } from '../types';
+
+const MAX_CATALOG_KEY_LENGTH = 60;
+/** A text with this many known names that fill half of it is a list whose commas were lost. */
+const MIN_PARTIAL_LIST_LENGTH = 3;
+const WORD_BOUNDARY = /[ ()[\]*]+/g;
+const CJK_WORD_BOUNDARY = /[ ・]+/;
+/** `Amber Musk Fragrance`, but not `No added fragrance`. */
+const NAMED_FRAGRANCE =
+  /^(?!.*\b(?:no|non|not|free|without|sans|zero)\b)(?:\S+ ){1,4}(?:fragrance|parfum)$/i;
+
+/** Japanese and Korean have no spaces between words, so each character is a token. */
+function listTokens(text: string): string[] {
+  if (hasCjkCharacter(text)) return toLookupKey(text).split('');
+  return foldText(text.replace(WORD_BOUNDARY, ',')).split(',').filter(Boolean);
+}
+
+/** The end index of the longest run of tokens from `start` that is a catalog name, or `start`. */
+function findKnownRunEnd(tokens: readonly string[], start: number): number {
+  let runEnd = start;
+  let key = '';
+  for (let end = start; end < tokens.length && key.length < MAX_CATALOG_KEY_LENGTH; end += 1) {
+    key += tokens[end];
+    if (key.length > 1 && isCatalogKey(key)) runEnd = end + 1;
+  }
+  return runEnd;
+}
+
+/** The names in `Limonene Geraniol`. The longest name wins, so `Lanolin Alcohol` stays one. */
+function listUndelimitedKeys(text: string): string[] {
+  const tokens = listTokens(text);
+  const keys: string[] = [];
+  let unknownTokenCount = 0;
+  for (let start = 0; start < tokens.length;) {
+    const end = findKnownRunEnd(tokens, start);
+    if (end > start) keys.push(tokens.slice(start, end).join(''));
+    else if (hasCjkCharacter(tokens[start]) || ++unknownTokenCount > tokens.length / 2) return [];
+    start = Math.max(end, start + 1);
+  }
+  return unknownTokenCount === 0 || keys.length >= MIN_PARTIAL_LIST_LENGTH ? keys : [];
+}
+
+/** The words of `수분크림 정제수` and the parts of the mixture `グリセリン・エタノール`. */
+function listCjkWordKeys(text: string): string[] {
+  const words = hasCjkCharacter(text) ? text.split(CJK_WORD_BOUNDARY) : [];
+  return words.length > 1 && !isCompoundName(words) ? words.map(toLookupKey) : [];
+}
+
+function listEmbeddedKeys(text: string): string[] {
+  const fragranceKeys = NAMED_FRAGRANCE.test(text) ? [toLookupKey(FRAGRANCE_CATALOG_ID)] : [];
+  return listUndelimitedKeys(text).concat(listCjkWordKeys(text), fragranceKeys);
+}
+
+/** `Lemon` and `Lemon Oil` for `Citrus Limon (Lemon) Peel Oil`, unless the catalog tells them apart. */
+function listCommonNameKeys({ displayName, catalogId }: ParsedName): string[] {
+  if (displayName.length > MAX_NAME_LENGTH) return [];
+  return listAnnotations(displayName)
+    .filter(({ suffix }) => suffix !== '')
+    .flatMap(({ content, suffix }) => [content, content + getLastWord(suffix)])
+    .map(toLookupKey)
+    .filter((key) => catalogId === undefined || !isCatalogKey(key));
+}
+
+/** A label that prints a group name, such as `パラベン`, may contain any member. */
+function listMemberKeys(key: string): string[] {
+  const item = findCatalogRecord(key)?.item;
+  return item?.type === 'group' ? item.members.map(({ inci }) => toLookupKey(inci)) : [];
+}
+
+/** The canonical keys of the ingredients that `name` may stand for, spelling errors aside. */
+export const listPossibleKeys = memoiseByObject((name: ParsedName) =>
+  name.unknownNames
+    .flatMap(listEmbeddedKeys)
+    .concat(listCommonNameKeys(name), name.catalogId ? [] : listMemberKeys(name.identityKeys[0]))
+    .map(resolveKey),
+);

@@ -1,0 +1,59 @@
+import { memoiseByObject } from '../cache';
+import type { CatalogIngredient, GroupId } from '../catalog/types';
+import { findCatalogRecord, FRAGRANCE_CATALOG_ID, getCatalogIngredient } from '../catalogIndex';
+import { listRuleKeys } from '../ruleNames';
+import { toLookupKey } from '../text/lookupKey';
+import type { IngredientEntry, MatchableRule, RuleMatch } from '../types';
+import type { RuleIndex } from './ruleIndex';
+
+export interface UnitemisedFragrance {
+  /** The entry that stands for the whole fragrance, such as `Parfum` or `香料`. */
+  entry: IngredientEntry;
+  /** The watch rules for fragrance allergens that the label neither confirms nor excludes. */
+  rules: MatchableRule[];
+}
+
+const ALLERGEN_GROUP_IDS: GroupId[] = ['fragranceMix1', 'fragranceMix2', 'euFragranceAllergens'];
+/** Japanese labels need not name allergens, so naming one says nothing about the others. */
+const JAPANESE_FRAGRANCE = '香料';
+const FRAGRANCE_KEY = toLookupKey(FRAGRANCE_CATALOG_ID);
+
+function isAllergen({ groups }: CatalogIngredient): boolean {
+  return groups?.some((groupId) => ALLERGEN_GROUP_IDS.includes(groupId)) ?? false;
+}
+
+function isAllergenKey(key: string): boolean {
+  const item = findCatalogRecord(key)?.item;
+  if (item?.type === 'group') return ALLERGEN_GROUP_IDS.includes(item.group.id);
+  return item !== undefined && isAllergen(item.ingredient);
+}
+
+/** An essential oil or a preservative is listed in its own right and itemises no fragrance. */
+function isItemisedAllergen({ catalogId }: IngredientEntry): boolean {
+  const ingredient = getCatalogIngredient(catalogId);
+  return (
+    ingredient?.role === 'fragrance' &&
+    isAllergen(ingredient) &&
+    !ingredient.groups?.includes('essentialOils')
+  );
+}
+
+const listAllergenRules = memoiseByObject(({ rules }: RuleIndex) =>
+  rules.filter((rule) => rule.kind === 'watch' && listRuleKeys(rule).some(isAllergenKey)),
+);
+
+export function findUnitemisedFragrance(
+  entries: readonly IngredientEntry[],
+  ruleIndex: RuleIndex,
+  exactMatches: readonly RuleMatch[],
+): UnitemisedFragrance | null {
+  const entry = entries.find(({ name }) => name.keys.includes(FRAGRANCE_KEY));
+  if (!entry) return null;
+  const rules = listAllergenRules(ruleIndex).filter(
+    (rule) => !exactMatches.some((match) => match.rule === rule),
+  );
+  if (rules.length === 0) return null;
+  const isItemised =
+    !entry.displayName.includes(JAPANESE_FRAGRANCE) && entries.some(isItemisedAllergen);
+  return isItemised ? null : { entry, rules };
+}

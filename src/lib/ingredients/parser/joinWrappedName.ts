@@ -1,0 +1,17 @@
+import type { ParsedName } from '../types';
+import { isKnownName, MAX_NAME_LENGTH, parseName } from './parseName';
+
+function isCompleteName(name: ParsedName): boolean {
+  return name.unknownNames.length === 0 && isKnownName(name);
+}
+
+/**
+ * Returns the catalog name that a line break divided (`Citric` and `Acid`), if any. Two complete
+ * names stay apart, although `Lanolin` and `Alcohol` could be `Lanolin Alcohol`.
+ */
+export function joinWrappedName(head: ParsedName, tail: ParsedName): ParsedName | undefined {
+  if (isCompleteName(head) && isCompleteName(tail)) return undefined;
+  if (head.displayName.length + tail.displayName.length > MAX_NAME_LENGTH) return undefined;
+  const joinedName = parseName(`${head.displayName} ${tail.displayName}`);
+  return isCompleteName(joinedName) ? joinedName : undefined;
+}

@@ -1,0 +1,44 @@
+import { memoiseByObject } from './cache';
+import { type CatalogItem, findCatalogRecord, isCatalogKey, resolveKey } from './catalogIndex';
+import { removeDuplicates } from './collections';
+import { parseName } from './parser/parseName';
+import { cleanText } from './text/cleanText';
+import type { ParsedName, RuleNames } from './types';
+
+/** What a name matches besides its own spelling. */
+export type NameDescription = CatalogItem | { type: 'unknown' };
+
+function parseRuleName(name: string): ParsedName {
+  return parseName(cleanText(name).trim());
+}
+
+/** A rule name is read like one label entry, so the rule `Aqua/Water` matches the entry `Water`. */
+export function listNameKeys(name: string): string[] {
+  const { printedKey, identityKeys } = parseRuleName(name);
+  if (printedKey === '') return [];
+  return isCatalogKey(printedKey) ? [resolveKey(printedKey)] : [printedKey, ...identityKeys];
+}
+
+/** The canonical keys of a rule's name and aliases, without the members of a group. */
+export const listRuleKeys = memoiseByObject(({ name, aliases }: RuleNames) =>
+  removeDuplicates([name, ...aliases].flatMap(listNameKeys)),
+);
+
+export function describeName(name: string): NameDescription {
+  return listNameKeys(name).map(findCatalogRecord).find(Boolean)?.item ?? { type: 'unknown' };
+}
+
+/**
+ * Finds a rule on either list that names the same ingredient or group as `draft`, ignoring the rule
+ * with the draft's own `id`. Membership of a group is not a duplicate.
+ */
+export function findDuplicateRule<Rule extends RuleNames & { id: string }>(
+  draft: RuleNames & { id?: string },
+  rules: readonly Rule[],
+): Rule | undefined {
+  // A form may mutate its draft, so the cache is given a copy.
+  const draftKeys = new Set(listRuleKeys({ ...draft }));
+  return rules.find(
+    (rule) => rule.id !== draft.id && listRuleKeys(rule).some((key) => draftKeys.has(key)),
+  );
+}
