@@ -1,6 +1,7 @@
 import type { CatalogGroup } from './types';
 
-// A patch-test mixture (MCI/MI, Paraben mix) is a group name, so that it matches each component.
+// A name that stands for several ingredients is a group name, so that it matches each of them:
+// patch-test mixtures (MCI/MI), screening markers (Wool alcohols) and label terms (パラベン).
 export const CATALOG_GROUPS: CatalogGroup[] = [
   {
     id: 'fragranceMix1',
@@ -34,8 +35,8 @@ export const CATALOG_GROUPS: CatalogGroup[] = [
     id: 'parabens',
     name: 'Parabens',
     names: ['Paraben mix', 'Parabens mix', 'Paraben'],
-    ja: ['パラベン類', 'パラベンミックス'],
-    ko: ['파라벤류', '파라벤 믹스', '파라벤'],
+    ja: ['パラベン', 'パラベン類', 'パラベンミックス', 'パラオキシ安息香酸エステル'],
+    ko: ['파라벤', '파라벤류', '파라벤 믹스'],
   },
   {
     id: 'isothiazolinones',
@@ -64,7 +65,7 @@ export const CATALOG_GROUPS: CatalogGroup[] = [
   {
     id: 'lanolinDerivatives',
     name: 'Lanolin derivatives',
-    names: ['Amerchol L-101', 'Amerchol'],
+    names: ['Wool alcohols', 'Wool alcohol', 'Wool wax alcohols', 'Amerchol L-101', 'Amerchol'],
     ja: ['ラノリン類', 'ラノリン誘導体'],
     ko: ['라놀린 유도체', '라놀린류'],
   },
@@ -85,7 +86,7 @@ export const CATALOG_GROUPS: CatalogGroup[] = [
   {
     id: 'sulfates',
     name: 'Sulfates',
-    names: ['Sulphates', 'Sulfate surfactants', 'Sulfate', 'Sulphate'],
+    names: ['Sulfate surfactants', 'Sulfate'],
     ja: ['硫酸系界面活性剤', 'サルフェート'],
     ko: ['설페이트', '설페이트계 계면활성제'],
   },
@@ -114,8 +115,8 @@ export const CATALOG_GROUPS: CatalogGroup[] = [
     id: 'exfoliatingAcids',
     name: 'Exfoliating acids',
     names: ['Hydroxy acids', 'Chemical exfoliants'],
-    ja: ['角質ケア酸', 'ピーリング成分'],
-    ko: ['각질 제거 산 성분', '필링 성분'],
+    ja: ['ピーリング成分'],
+    ko: ['필링 성분'],
   },
   {
     id: 'ceramides',

@@ -195,7 +195,13 @@ export const FRAGRANCE_ALLERGENS: CatalogIngredient[] = [
   {
     inci: 'Limonene',
     role: 'fragrance',
-    names: ['d-Limonene', 'Dipentene', 'Hydroperoxides of Limonene', 'Limonene Hydroperoxides'],
+    names: [
+      'd-Limonene',
+      'Dipentene',
+      'Hydroperoxides of Limonene',
+      'Limonene Hydroperoxides',
+      'Oxidized Limonene',
+    ],
     ja: ['リモネン', 'd-リモネン'],
     ko: ['리모넨'],
     groups: ['euFragranceAllergens'],
@@ -203,7 +209,12 @@ export const FRAGRANCE_ALLERGENS: CatalogIngredient[] = [
   {
     inci: 'Linalool',
     role: 'fragrance',
-    names: ['Hydroperoxides of Linalool', 'Linalool Hydroperoxides', 'Linalol'],
+    names: [
+      'Hydroperoxides of Linalool',
+      'Linalool Hydroperoxides',
+      'Linalol',
+      'Oxidized Linalool',
+    ],
     ja: ['リナロール'],
     ko: ['리날룰'],
     groups: ['euFragranceAllergens'],

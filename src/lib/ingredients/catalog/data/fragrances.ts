@@ -4,15 +4,7 @@ export const FRAGRANCES: CatalogIngredient[] = [
   {
     inci: 'Fragrance',
     role: 'fragrance',
-    names: [
-      'Parfum',
-      'Perfume',
-      'Fragrances',
-      'Natural Fragrance',
-      'Fragancia',
-      'Parfüm',
-      'Profumo',
-    ],
+    names: ['Parfum', 'Perfume', 'Fragrances', 'Natural Fragrance', 'Fragancia', 'Profumo'],
     ja: ['香料', '調合香料'],
     ko: ['향료', '조합향료'],
   },
@@ -63,5 +55,6 @@ export const FRAGRANCES: CatalogIngredient[] = [
     ja: ['メントキシプロパンジオール'],
     ko: ['멘톡시프로판다이올', '멘톡시프로판디올'],
   },
+  { inci: 'Hexyl Salicylate', role: 'fragrance' },
   { inci: 'Thymol', role: 'fragrance', ja: ['チモール'], ko: ['티몰'] },
 ];

@@ -78,14 +78,6 @@ export const PRESERVATIVE_FAMILIES: CatalogIngredient[] = [
     ko: ['소듐부틸파라벤'],
     groups: ['parabens'],
   },
-  // Not an INCI name: Japanese quasi-drug labels may declare any parabens under one collective name.
-  {
-    inci: 'Parahydroxybenzoate Esters',
-    role: 'preservative',
-    ja: ['パラベン', 'パラオキシ安息香酸エステル'],
-    ko: ['파라옥시안식향산에스텔'],
-    groups: ['parabens'],
-  },
   {
     inci: 'Methylisothiazolinone',
     role: 'preservative',

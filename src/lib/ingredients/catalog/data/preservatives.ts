@@ -4,7 +4,7 @@ export const PRESERVATIVES: CatalogIngredient[] = [
   {
     inci: 'Phenoxyethanol',
     role: 'preservative',
-    names: ['2-Phenoxyethanol', 'Phénoxyéthanol'],
+    names: ['2-Phenoxyethanol'],
     ja: ['フェノキシエタノール'],
     ko: ['페녹시에탄올'],
   },

@@ -1,0 +1,152 @@
+import type { CatalogIngredient } from '../types';
+
+export const HAIR_CONDITIONERS: CatalogIngredient[] = [
+  {
+    inci: 'Behentrimonium Chloride',
+    role: 'hairConditioner',
+    ja: ['ベヘントリモニウムクロリド'],
+    ko: ['베헨트라이모늄클로라이드', '베헨트리모늄클로라이드'],
+  },
+  {
+    inci: 'Behentrimonium Methosulfate',
+    role: 'hairConditioner',
+    ja: ['ベヘントリモニウムメトサルフェート'],
+    ko: ['베헨트라이모늄메토설페이트', '베헨트리모늄메토설페이트'],
+  },
+  {
+    inci: 'Cetrimonium Chloride',
+    role: 'hairConditioner',
+    ja: ['セトリモニウムクロリド', '塩化セチルトリメチルアンモニウム'],
+    ko: ['세트리모늄클로라이드'],
+  },
+  {
+    inci: 'Steartrimonium Chloride',
+    role: 'hairConditioner',
+    ja: ['ステアルトリモニウムクロリド', '塩化ステアリルトリメチルアンモニウム'],
+    ko: ['스테아트라이모늄클로라이드', '스테아트리모늄클로라이드'],
+  },
+  {
+    inci: 'Distearyldimonium Chloride',
+    role: 'hairConditioner',
+    ja: ['ジステアリルジモニウムクロリド'],
+    ko: ['다이스테아릴다이모늄클로라이드', '디스테아릴디모늄클로라이드'],
+  },
+  { inci: 'Dicocodimonium Chloride', role: 'hairConditioner', ja: ['ジココジモニウムクロリド'] },
+  {
+    inci: 'Stearamidopropyl Dimethylamine',
+    role: 'hairConditioner',
+    ja: ['ステアラミドプロピルジメチルアミン'],
+    ko: ['스테아라미도프로필다이메틸아민', '스테아라미도프로필디메칠아민'],
+  },
+  { inci: 'Oleamidopropyl Dimethylamine', role: 'hairConditioner' },
+  {
+    inci: 'Guar Hydroxypropyltrimonium Chloride',
+    role: 'hairConditioner',
+    ja: ['グアーヒドロキシプロピルトリモニウムクロリド'],
+    ko: ['구아하이드록시프로필트라이모늄클로라이드', '구아하이드록시프로필트리모늄클로라이드'],
+  },
+  {
+    inci: 'Hydroxypropyl Guar Hydroxypropyltrimonium Chloride',
+    role: 'hairConditioner',
+    ja: ['ヒドロキシプロピルグアーヒドロキシプロピルトリモニウムクロリド'],
+  },
+  {
+    inci: 'Polyquaternium-6',
+    role: 'hairConditioner',
+    ja: ['ポリクオタニウム-6'],
+    ko: ['폴리쿼터늄-6'],
+  },
+  {
+    inci: 'Polyquaternium-7',
+    role: 'hairConditioner',
+    ja: ['ポリクオタニウム-7', '塩化ジメチルジアリルアンモニウム・アクリルアミド共重合体液'],
+    ko: ['폴리쿼터늄-7'],
+  },
+  {
+    inci: 'Polyquaternium-10',
+    role: 'hairConditioner',
+    ja: [
+      'ポリクオタニウム-10',
+      '塩化トリメチルアンモニオヒドロキシプロピルヒドロキシエチルセルロース',
+    ],
+    ko: ['폴리쿼터늄-10'],
+  },
+  {
+    inci: 'Polyquaternium-11',
+    role: 'hairConditioner',
+    ja: ['ポリクオタニウム-11'],
+    ko: ['폴리쿼터늄-11'],
+  },
+  {
+    inci: 'Polyquaternium-37',
+    role: 'hairConditioner',
+    ja: ['ポリクオタニウム-37'],
+    ko: ['폴리쿼터늄-37'],
+  },
+  {
+    inci: 'Polyquaternium-39',
+    role: 'hairConditioner',
+    ja: ['ポリクオタニウム-39'],
+    ko: ['폴리쿼터늄-39'],
+  },
+  {
+    inci: 'Polyquaternium-61',
+    role: 'hairConditioner',
+    ja: ['ポリクオタニウム-61'],
+    ko: ['폴리쿼터늄-61'],
+  },
+  { inci: 'Quaternium-18', role: 'hairConditioner', ja: ['クオタニウム-18'], ko: ['쿼터늄-18'] },
+  { inci: 'Gamma-Docosalactone', role: 'hairConditioner', ja: ['γ-ドコサラクトン'] },
+  { inci: 'Keratin', role: 'hairConditioner', ja: ['ケラチン'], ko: ['케라틴'] },
+  {
+    inci: 'Hydrolyzed Keratin',
+    role: 'hairConditioner',
+    ja: ['加水分解ケラチン', '加水分解ケラチン液'],
+    ko: ['하이드롤라이즈드케라틴'],
+  },
+  {
+    inci: 'Hydrolyzed Silk',
+    role: 'hairConditioner',
+    ja: ['加水分解シルク', '加水分解シルク液'],
+    ko: ['하이드롤라이즈드실크'],
+  },
+  {
+    inci: 'Hydrolyzed Wheat Protein',
+    role: 'hairConditioner',
+    names: ['Hydrolysed Wheat Protein'],
+    ja: ['加水分解コムギタンパク', '加水分解コムギ'],
+    ko: ['하이드롤라이즈드밀단백질'],
+  },
+  {
+    inci: 'Hydrolyzed Soy Protein',
+    role: 'hairConditioner',
+    ja: ['加水分解ダイズタンパク'],
+    ko: ['하이드롤라이즈드콩단백질'],
+  },
+  {
+    inci: 'Hydrolyzed Rice Protein',
+    role: 'hairConditioner',
+    ja: ['加水分解コメタンパク'],
+    ko: ['하이드롤라이즈드쌀단백질'],
+  },
+  {
+    inci: 'Hydrolyzed Pea Protein',
+    role: 'hairConditioner',
+    ja: ['加水分解エンドウタンパク'],
+    ko: ['하이드롤라이즈드완두콩단백질'],
+  },
+  {
+    inci: 'Hydrolyzed Vegetable Protein',
+    role: 'hairConditioner',
+    ja: ['加水分解野菜タンパク'],
+    ko: ['하이드롤라이즈드식물성단백질'],
+  },
+  {
+    inci: 'Hydrolyzed Vegetable Protein PG-Propyl Silanetriol',
+    role: 'hairConditioner',
+    ko: [
+      '하이드롤라이즈드식물성단백질피지-프로필실란트라이올',
+      '하이드롤라이즈드식물성단백질피지-프로필실란트리올',
+    ],
+  },
+];

@@ -1,0 +1,88 @@
+import type { CatalogIngredient } from '../types';
+
+export const SALTS_AND_ADDITIVES: CatalogIngredient[] = [
+  {
+    inci: 'Sodium Chloride',
+    role: 'thickener',
+    names: ['Salt', 'Chlorure de Sodium'],
+    ja: ['塩化Na', '塩化ナトリウム'],
+    ko: ['소듐클로라이드', '염화나트륨'],
+  },
+  {
+    inci: 'Sea Salt',
+    role: 'other',
+    names: ['Maris Sal', 'Sel Marin'],
+    ja: ['海塩'],
+    ko: ['씨솔트'],
+  },
+  { inci: 'Potassium Chloride', role: 'other', ja: ['塩化K'], ko: ['포타슘클로라이드'] },
+  { inci: 'Calcium Chloride', role: 'other', ja: ['塩化Ca'], ko: ['칼슘클로라이드'] },
+  {
+    inci: 'Magnesium Chloride',
+    role: 'other',
+    ja: ['塩化Mg', '塩化マグネシウム'],
+    ko: ['마그네슘클로라이드'],
+  },
+  { inci: 'Magnesium Nitrate', role: 'other', ja: ['硝酸Mg'], ko: ['마그네슘나이트레이트'] },
+  {
+    inci: 'Magnesium Sulfate',
+    role: 'other',
+    names: ['Epsom Salt'],
+    ja: ['硫酸Mg', '硫酸マグネシウム'],
+    ko: ['마그네슘설페이트'],
+  },
+  { inci: 'Sodium Sulfate', role: 'other', ja: ['硫酸Na'], ko: ['소듐설페이트'] },
+  { inci: 'Zinc Sulfate', role: 'other', ja: ['硫酸亜鉛'], ko: ['징크설페이트'] },
+  { inci: 'Silver Oxide', role: 'other', ja: ['酸化銀'] },
+  {
+    inci: 'Aluminum Chlorohydrate',
+    role: 'other',
+    ja: ['クロルヒドロキシAl', 'クロルヒドロキシアルミニウム'],
+    ko: ['알루미늄클로로하이드레이트'],
+  },
+  {
+    inci: 'Potassium Alum',
+    role: 'other',
+    ja: ['アルムK', '硫酸アルミニウムカリウム'],
+    ko: ['포타슘알룸'],
+  },
+  {
+    inci: 'Sodium Fluoride',
+    role: 'other',
+    names: ['Fluorure de Sodium', 'Natriumfluorid'],
+    ja: ['フッ化Na', 'フッ化ナトリウム'],
+  },
+  { inci: 'Sodium Monofluorophosphate', role: 'other', ja: ['モノフルオロリン酸ナトリウム'] },
+  {
+    inci: 'Sodium Saccharin',
+    role: 'other',
+    names: ['Saccharin Sodium'],
+    ja: ['サッカリンNa', 'サッカリンナトリウム'],
+    ko: ['소듐사카린'],
+  },
+  {
+    inci: 'Dihydroxyacetone',
+    role: 'other',
+    ja: ['ジヒドロキシアセトン'],
+    ko: ['다이하이드록시아세톤', '디하이드록시아세톤'],
+  },
+  { inci: 'Cyclodextrin', role: 'other', ja: ['シクロデキストリン'], ko: ['사이클로덱스트린'] },
+  {
+    inci: 'Hydroxypropyl Cyclodextrin',
+    role: 'other',
+    ja: ['ヒドロキシプロピルシクロデキストリン'],
+    ko: ['하이드록시프로필사이클로덱스트린'],
+  },
+  {
+    inci: 'Isopropyl Titanium Triisostearate',
+    role: 'other',
+    ja: ['トリイソステアリン酸イソプロピルチタン'],
+    ko: ['아이소프로필티타늄트라이아이소스테아레이트', '이소프로필티타늄트리이소스테아레이트'],
+  },
+  {
+    inci: 'Acetyl Tributyl Citrate',
+    role: 'other',
+    ja: ['クエン酸アセチルトリブチル'],
+    ko: ['아세틸트라이부틸시트레이트', '아세틸트리부틸시트레이트'],
+  },
+];

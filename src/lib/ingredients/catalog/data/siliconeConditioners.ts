@@ -1,0 +1,86 @@
+import type { CatalogIngredient } from '../types';
+
+export const SILICONE_CONDITIONERS: CatalogIngredient[] = [
+  {
+    inci: 'Amodimethicone',
+    role: 'hairConditioner',
+    ja: [
+      'アモジメチコン',
+      'アミノエチルアミノプロピルジメチコン',
+      '(アミノエチルアミノプロピルメチコン/ジメチコン)コポリマー',
+    ],
+    ko: ['아모다이메티콘', '아모디메치콘'],
+    groups: ['silicones'],
+  },
+  {
+    inci: 'Aminopropyl Dimethicone',
+    role: 'hairConditioner',
+    ja: ['アミノプロピルジメチコン'],
+    ko: ['아미노프로필다이메티콘', '아미노프로필디메치콘'],
+    groups: ['silicones'],
+  },
+  {
+    inci: 'Bis-Aminopropyl Dimethicone',
+    role: 'hairConditioner',
+    ja: ['ビスアミノプロピルジメチコン'],
+    ko: ['비스-아미노프로필다이메티콘', '비스-아미노프로필디메치콘'],
+    groups: ['silicones'],
+  },
+  {
+    inci: 'Bis-Cetearyl Amodimethicone',
+    role: 'hairConditioner',
+    ja: ['ビスセテアリルアモジメチコン'],
+    ko: ['비스-세테아릴아모다이메티콘', '비스-세테아릴아모디메치콘'],
+    groups: ['silicones'],
+  },
+  { inci: 'Bis-Hydroxy/Methoxy Amodimethicone', role: 'hairConditioner', groups: ['silicones'] },
+  {
+    inci: 'Bis-Isobutyl PEG-14/Amodimethicone Copolymer',
+    role: 'hairConditioner',
+    ja: ['(ビスイソブチルPEG-14/アモジメチコン)コポリマー'],
+    groups: ['silicones'],
+  },
+  {
+    inci: 'Bis-Isobutyl PEG-15/Amodimethicone Copolymer',
+    role: 'hairConditioner',
+    ja: ['(ビスイソブチルPEG-15/アモジメチコン)コポリマー'],
+    groups: ['silicones'],
+  },
+  {
+    inci: 'PEG-40/PPG-8 Methylaminopropyl/Hydroxypropyl Dimethicone Copolymer',
+    role: 'hairConditioner',
+    ja: ['(PEG-40/PPG-8メチルアミノプロピル/ヒドロキシプロピルジメチコン)コポリマー'],
+    groups: ['silicones'],
+  },
+  { inci: 'Trimethylsiloxyamodimethicone', role: 'hairConditioner', groups: ['silicones'] },
+  {
+    inci: 'Methoxy PEG/PPG-7/3 Aminopropyl Dimethicone',
+    role: 'hairConditioner',
+    groups: ['silicones'],
+  },
+  {
+    inci: 'Propoxytetramethyl Piperidinyl Dimethicone',
+    role: 'hairConditioner',
+    groups: ['silicones'],
+  },
+  { inci: 'Dimethicone PEG-8 Meadowfoamate', role: 'hairConditioner', groups: ['silicones'] },
+  { inci: 'Dimethicone Propyl PG-Betaine', role: 'hairConditioner', groups: ['silicones'] },
+  {
+    inci: 'Cetyl Triethylmonium Dimethicone PEG-8 Succinate',
+    role: 'hairConditioner',
+    groups: ['silicones'],
+  },
+  {
+    inci: 'Quaternium-80',
+    role: 'hairConditioner',
+    ja: ['クオタニウム-80'],
+    ko: ['쿼터늄-80'],
+    groups: ['silicones'],
+  },
+  { inci: 'Silicone Quaternium-3', role: 'hairConditioner', groups: ['silicones'] },
+  { inci: 'Silicone Quaternium-8', role: 'hairConditioner', groups: ['silicones'] },
+  { inci: 'Silicone Quaternium-16', role: 'hairConditioner', groups: ['silicones'] },
+  { inci: 'Silicone Quaternium-18', role: 'hairConditioner', groups: ['silicones'] },
+  { inci: 'Silicone Quaternium-22', role: 'hairConditioner', groups: ['silicones'] },
+  { inci: 'Silicone Quaternium-26', role: 'hairConditioner', groups: ['silicones'] },
+];
