@@ -192,4 +192,22 @@ export const HERB_ESSENTIAL_OILS: CatalogIngredient[] = [
     ja: ['ゲットウ葉油'],
     groups: ['essentialOils'],
   },
+  {
+    inci: 'Gaultheria Procumbens Leaf Oil',
+    role: 'fragrance',
+    names: ['Wintergreen Oil', 'Gaultheria Procumbens Oil'],
+    groups: ['essentialOils'],
+  },
+  {
+    inci: 'Origanum Vulgare Oil',
+    role: 'fragrance',
+    names: ['Oregano Oil'],
+    groups: ['essentialOils'],
+  },
+  {
+    inci: 'Eucalyptus Radiata Leaf/Stem Oil',
+    role: 'fragrance',
+    names: ['Eucalyptus Radiata Flower/Leaf/Stem Oil'],
+    groups: ['essentialOils'],
+  },
 ];

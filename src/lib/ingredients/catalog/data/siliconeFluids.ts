@@ -155,4 +155,10 @@ export const SILICONE_FLUIDS: CatalogIngredient[] = [
     ko: ['비닐다이메티콘', '비닐디메치콘'],
     groups: ['silicones'],
   },
+  {
+    inci: 'Tetrahydrotetramethylcyclotetrasiloxane',
+    role: 'other',
+    ja: ['テトラヒドロテトラメチルシクロテトラシロキサン'],
+    groups: ['silicones'],
+  },
 ];

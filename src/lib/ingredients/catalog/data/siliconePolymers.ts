@@ -184,4 +184,6 @@ export const SILICONE_POLYMERS: CatalogIngredient[] = [
   { inci: 'Polysilicone-13', role: 'filmFormer', ja: ['ポリシリコーン-13'], groups: ['silicones'] },
   { inci: 'Polysilicone-14', role: 'filmFormer', ja: ['ポリシリコーン-14'], groups: ['silicones'] },
   { inci: 'Polysilicone-29', role: 'filmFormer', ja: ['ポリシリコーン-29'], groups: ['silicones'] },
+  // Not an INCI name: quasi-drug labels do not say which resin.
+  { inci: 'Silicone Resin', role: 'filmFormer', ja: ['シリコーン樹脂'], groups: ['silicones'] },
 ];

@@ -49,6 +49,8 @@ export const SOLVENTS: CatalogIngredient[] = [
       'Alcool',
       'Alcool Dénaturé',
       'Alkohol',
+      'Denatured Ethyl Alcohol',
+      'Sugar Cane Alcohol Denat.',
     ],
     ja: ['エタノール', '無水エタノール', '変性アルコール', 'アルコール', 'エチルアルコール'],
     ko: [
@@ -80,7 +82,7 @@ export const SOLVENTS: CatalogIngredient[] = [
   {
     inci: 'Propyl Alcohol',
     role: 'solvent',
-    names: ['1-Propanol'],
+    names: ['1-Propanol', 'Propanol'],
     ja: ['プロパノール'],
     ko: ['프로필알코올'],
     groups: ['dryingAlcohols'],
@@ -189,7 +191,7 @@ export const SOLVENTS: CatalogIngredient[] = [
     role: 'solvent',
     names: ['Butanol'],
     ja: ['ブタノール'],
-    ko: ['부틸알코올'],
+    ko: ['n-부틸알코올', '부틸알코올'],
     groups: ['dryingAlcohols'],
   },
   { inci: 'Diacetone Alcohol', role: 'solvent' },
