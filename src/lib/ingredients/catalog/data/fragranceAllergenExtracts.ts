@@ -32,13 +32,13 @@ export const FRAGRANCE_ALLERGEN_EXTRACTS: CatalogIngredient[] = [
   {
     inci: 'Cedrus Atlantica Bark Extract',
     role: 'fragrance',
-    ko: ['아틀라스시다껍질추출물'],
-    groups: ['euFragranceAllergens'],
-  },
-  {
-    inci: 'Cedrus Atlantica Wood Extract',
-    role: 'fragrance',
-    ko: ['아틀라스시다목부추출물'],
+    names: [
+      'Atlas Cedar Extract',
+      'Cedrus Atlantica Wood Extract',
+      'Cedrus Atlantica Leaf Extract',
+      'Cedrus Atlantica Bark Water',
+    ],
+    ko: ['아틀라스시다껍질추출물', '아틀라스시다목부추출물'],
     groups: ['euFragranceAllergens'],
   },
   {
@@ -76,6 +76,7 @@ export const FRAGRANCE_ALLERGEN_EXTRACTS: CatalogIngredient[] = [
       'Lavandin Extract',
       'Lavandula Hybrida Flower Extract',
       'Lavandula Intermedia Flower/Leaf/Stem Extract',
+      'Lavandula Intermedia Extract',
     ],
     ko: ['라반딘추출물', '라반딘꽃추출물'],
     groups: ['euFragranceAllergens'],
