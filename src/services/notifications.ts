@@ -69,6 +69,28 @@ function toReminder({ identifier, content }: Notifications.NotificationRequest):
   };
 }
 
+async function scheduleReminder(reminder: Reminder): Promise<void> {
+  await Notifications.scheduleNotificationAsync(toRequest(reminder));
+}
+
+/**
+ * After a force stop or a restore from backup, Android still lists the notifications but has no
+ * alarms for them. The first read of each launch therefore sets the future alarms again.
+ */
+function createScheduleReader(): NotificationService['listScheduledReminders'] {
+  let shouldRestoreAlarms = Platform.OS === 'android';
+
+  return async () => {
+    const reminders = (await Notifications.getAllScheduledNotificationsAsync()).map(toReminder);
+    if (shouldRestoreAlarms) {
+      shouldRestoreAlarms = false;
+      const futureReminders = reminders.filter(({ triggerAt }) => new Date(triggerAt) > new Date());
+      await Promise.allSettled(futureReminders.map(scheduleReminder));
+    }
+    return reminders;
+  };
+}
+
 function createTapSubscriber(): NotificationService['subscribeToTaps'] {
   let lastTapKey: string | null = null;
 
@@ -103,15 +125,11 @@ export function createDeviceNotifications(): NotificationService {
       if (Platform.OS !== 'android') return;
       await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name: channelName,
-        importance: Notifications.AndroidImportance.DEFAULT,
+        importance: Notifications.AndroidImportance.HIGH,
       });
     },
-    async listScheduledReminders() {
-      return (await Notifications.getAllScheduledNotificationsAsync()).map(toReminder);
-    },
-    async scheduleReminder(reminder) {
-      await Notifications.scheduleNotificationAsync(toRequest(reminder));
-    },
+    listScheduledReminders: createScheduleReader(),
+    scheduleReminder,
     cancelReminder: (productId) => Notifications.cancelScheduledNotificationAsync(productId),
     async listDeliveredProductIds() {
       const notifications = await Notifications.getPresentedNotificationsAsync();
