@@ -5,13 +5,16 @@ export const MAX_SCORE = 100;
 
 const MAX_LEVEL_SUM = ASPECTS.length * MAX_LEVEL;
 
+/** Averages such as 17/12 are inexact, and their sum must not turn 62.5 into 62.4999. */
+const ROUNDING_TOLERANCE = 1e-9;
+
 export function buildLevels(getLevel: (aspect: Aspect) => number): Levels {
   return Object.fromEntries(ASPECTS.map((aspect) => [aspect, getLevel(aspect)])) as Levels;
 }
 
 export function calculateScore(levels: Levels): number {
   const levelSum = ASPECTS.reduce((sum, aspect) => sum + levels[aspect], 0);
-  return Math.round(MAX_SCORE - (levelSum / MAX_LEVEL_SUM) * MAX_SCORE);
+  return Math.round(MAX_SCORE - (levelSum / MAX_LEVEL_SUM) * MAX_SCORE + ROUNDING_TOLERANCE);
 }
 
 /** `levelSets` must not be empty. */
