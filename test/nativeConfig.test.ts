@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import { PHOTO_DIRECTORY } from '@/storage/photoUri';
+
 const REPOSITORY_DIRECTORY = join(__dirname, '..');
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
@@ -149,7 +151,7 @@ describe('the generated Android project', () => {
 
   it('includes everything except the photos in cloud backup', async () => {
     const attributes = AndroidConfig.Manifest.getMainApplicationOrThrow(await readAppManifest()).$;
-    const expectedRules = { exclude: [{ $: { domain: 'file', path: 'photos' } }] };
+    const expectedRules = { exclude: [{ $: { domain: 'file', path: PHOTO_DIRECTORY } }] };
 
     expect(attributes['android:allowBackup']).toBe('true');
     expect(await readXmlResource(attributes['android:fullBackupContent'])).toEqual({

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { listProductsWithReminder, planSchedule, type ReminderContent } from '@/lib/reminders';
 import type { Clock } from '@/services/clock';
 import type { NotificationPermission, NotificationService } from '@/services/notifications';
+import { createWriteQueue } from '@/storage/writeQueue';
 import type { ProductRecord } from '@/types/records';
 
 export interface ReminderWording {
@@ -40,8 +41,8 @@ export function createReminderStore({
   notifications,
   clock,
 }: ReminderServices): StoreApi<ReminderState> {
+  const enqueueTask = createWriteQueue();
   let lastInput: ReconciliationInput | null = null;
-  let lastReconciliation: Promise<void> = Promise.resolve();
 
   return createStore<ReminderState>()((set, get) => {
     function setPermission(permission: NotificationPermission): void {
@@ -87,10 +88,9 @@ export function createReminderStore({
 
     function enqueueReconciliation(input: ReconciliationInput): Promise<void> {
       lastInput = input;
-      lastReconciliation = lastReconciliation.then(async () => {
+      return enqueueTask(async () => {
         await Promise.allSettled([updateSchedule(input), dismissStaleReminders(input.records)]);
       });
-      return lastReconciliation;
     }
 
     return {
