@@ -1,35 +1,52 @@
 import { createLazyValue } from './cache';
 import { type CatalogItem, listCatalogRecords } from './catalogIndex';
-import { toLookupKey } from './text/lookupKey';
+import { foldText } from './text/lookupKey';
 
 /** `name` is the spelling that matched the query, in the language that the user typed. */
 export type CatalogSuggestion = CatalogItem & { name: string };
 
 const DEFAULT_SUGGESTION_COUNT = 8;
+const MAX_QUERY_LENGTH = 100;
+const HANGUL_AT_END = /[가-힣]$/;
+const FIRST_HANGUL_CODE = 0xac00;
+const HANGUL_FINAL_COUNT = 28;
 /** The unfinished syllable that an input method shows while composing: `えたn`, `리ㄴ`. */
 const COMPOSING_SUFFIX = /(?<=[\u3041-\u3096ー])[a-zａ-ｚ]{1,2}$|(?<=[가-힣])[ㄱ-ㅣ]$/;
 
-/** Each record's keys as `,key,key,`, so that one native search tests all of its names. */
+/** Each record's keys as `,key,key,`, so that one search tests all of its names. */
 const listSearchRecords = createLazyValue(() =>
   listCatalogRecords().map((record) => ({ record, keyText: `,${record.keys.join(',')},` })),
 );
+
+/** While `날` is being typed the field shows `나`, so an open syllable matches any final consonant. */
+function buildQuerySource(queryKey: string): string {
+  const lastCode = queryKey.charCodeAt(queryKey.length - 1);
+  const isOpenSyllable =
+    HANGUL_AT_END.test(queryKey) && (lastCode - FIRST_HANGUL_CODE) % HANGUL_FINAL_COUNT === 0;
+  if (!isOpenSyllable) return queryKey;
+  const lastClosedSyllable = String.fromCharCode(lastCode + HANGUL_FINAL_COUNT - 1);
+  return `${queryKey.slice(0, -1)}[${queryKey.slice(-1)}-${lastClosedSyllable}]`;
+}
 
 /** Ingredients and groups for a partly typed name: equal names, then prefixes, then substrings. */
 export function suggestCatalogNames(
   query: string,
   maxCount = DEFAULT_SUGGESTION_COUNT,
 ): CatalogSuggestion[] {
-  const queryKey = toLookupKey(query.replace(COMPOSING_SUFFIX, ''));
-  if (queryKey === '' || queryKey.includes(',')) return [];
-  const candidates = listSearchRecords().filter(({ keyText }) => keyText.includes(queryKey));
+  // Folding removes every character that is special in a regular expression.
+  const queryKey = foldText(query.replace(COMPOSING_SUFFIX, '')).replaceAll(',', '');
+  if (queryKey === '' || queryKey.length > MAX_QUERY_LENGTH) return [];
+  const source = buildQuerySource(queryKey);
+  const substringPattern = new RegExp(source);
+  const candidates = listSearchRecords().filter(({ keyText }) => substringPattern.test(keyText));
   const nameByItem = new Map<CatalogItem, string>();
-  for (const pattern of [`,${queryKey},`, `,${queryKey}`, queryKey]) {
+  for (const pattern of [new RegExp(`,${source},`), new RegExp(`,${source}`), substringPattern]) {
     if (nameByItem.size >= maxCount) break;
     candidates
-      .filter(({ record, keyText }) => keyText.includes(pattern) && !nameByItem.has(record.item))
+      .filter(({ record, keyText }) => pattern.test(keyText) && !nameByItem.has(record.item))
       .map(({ record: { item, names, keys } }) => ({
         item,
-        name: names[keys.findIndex((key) => `,${key},`.includes(pattern))],
+        name: names[keys.findIndex((key) => pattern.test(`,${key},`))],
       }))
       .sort((first, second) => first.name.length - second.name.length)
       .slice(0, maxCount - nameByItem.size)

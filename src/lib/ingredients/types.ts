@@ -25,9 +25,9 @@ export interface IngredientEntry {
   catalogId?: string;
   name: ParsedName;
   /** Keys of adjacent text that is not listed, such as a heading. They match exactly. */
-  literalKeys: readonly string[];
+  literalKeys: string[];
   /** Keys of this name joined with the next line. They give possible matches. */
-  wrappedKeys: readonly string[];
+  wrappedKeys: string[];
 }
 
 /** The fields of a rule that matching reads. A match returns the object that it was given. */

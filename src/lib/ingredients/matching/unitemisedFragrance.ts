@@ -1,9 +1,11 @@
-import { memoiseByObject } from '../cache';
+import { createLazyValue, memoiseByObject } from '../cache';
 import type { CatalogIngredient, GroupId } from '../catalog/types';
 import { findCatalogRecord, FRAGRANCE_CATALOG_ID, getCatalogIngredient } from '../catalogIndex';
 import { listRuleKeys } from '../ruleNames';
 import { toLookupKey } from '../text/lookupKey';
-import type { IngredientEntry, MatchableRule, RuleMatch } from '../types';
+import type { IngredientEntry, MatchableRule, ParsedName, RuleMatch } from '../types';
+import { buildFuzzyIndex, findSimilarKeys } from './fuzzyIndex';
+import { listPossibleKeys } from './possibleKeys';
 import type { RuleIndex } from './ruleIndex';
 
 export interface UnitemisedFragrance {
@@ -17,6 +19,9 @@ const ALLERGEN_GROUP_IDS: GroupId[] = ['fragranceMix1', 'fragranceMix2', 'euFrag
 /** Japanese labels need not name allergens, so naming one says nothing about the others. */
 const JAPANESE_FRAGRANCE = '香料';
 const FRAGRANCE_KEY = toLookupKey(FRAGRANCE_CATALOG_ID);
+const getFragranceSpellings = createLazyValue(() =>
+  buildFuzzyIndex(findCatalogRecord(FRAGRANCE_KEY)?.keys ?? []),
+);
 
 function isAllergen({ groups }: CatalogIngredient): boolean {
   return groups?.some((groupId) => ALLERGEN_GROUP_IDS.includes(groupId)) ?? false;
@@ -38,6 +43,18 @@ function isItemisedAllergen({ catalogId }: IngredientEntry): boolean {
   );
 }
 
+const mayBeFragrance = memoiseByObject(
+  (name: ParsedName) =>
+    listPossibleKeys(name).includes(FRAGRANCE_KEY) ||
+    findSimilarKeys(name.printedKey, getFragranceSpellings()).length > 0,
+);
+
+function isFragranceEntry({ name }: IngredientEntry): boolean {
+  return (
+    name.keys.includes(FRAGRANCE_KEY) || (name.unknownNames.length > 0 && mayBeFragrance(name))
+  );
+}
+
 const listAllergenRules = memoiseByObject(({ rules }: RuleIndex) =>
   rules.filter((rule) => rule.kind === 'watch' && listRuleKeys(rule).some(isAllergenKey)),
 );
@@ -47,7 +64,7 @@ export function findUnitemisedFragrance(
   ruleIndex: RuleIndex,
   exactMatches: readonly RuleMatch[],
 ): UnitemisedFragrance | null {
-  const entry = entries.find(({ name }) => name.keys.includes(FRAGRANCE_KEY));
+  const entry = entries.find(isFragranceEntry);
   if (!entry) return null;
   const rules = listAllergenRules(ruleIndex).filter(
     (rule) => !exactMatches.some((match) => match.rule === rule),

@@ -1,12 +1,12 @@
+import { isCatalogKey } from '../catalogIndex';
 import { hasCjkCharacter } from '../text/cleanText';
 import type { ParsedName } from '../types';
 import { joinWrappedName } from './joinWrappedName';
 import { isKnownName, parseName } from './parseName';
 import { isCompoundName, SLASH } from './synonyms';
-import { isCatalogKey } from '../catalogIndex';
 
 /** `Glycerin and Parfum` */
-const CONJUNCTION = /(?:^| )(?:and|&|et|und) (?![^()]{0,80}\))/i;
+const CONJUNCTION = / (?:and|&|et|und) (?![^()]{0,80}\))/i;
 /** `정제수 글리세린 향료`, but not the spaces of `병풀추출물 (51 ppm)`. */
 const SPACE = / (?![^()]{0,80}\)|\(?[\d.,]{1,12} ?(?:%|pp[mb])|%|pp[mb])/;
 const MIDDLE_DOT = /・(?![^()]{0,80}\))/;

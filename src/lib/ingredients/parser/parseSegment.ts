@@ -2,7 +2,6 @@ import { memoiseByText } from '../cache';
 import { isCatalogKey } from '../catalogIndex';
 import { CJK_RANGES } from '../text/cleanText';
 import { foldText } from '../text/lookupKey';
-import { normaliseName } from '../text/normaliseName';
 import type { ParsedName } from '../types';
 import { splitAtAmbiguousDelimiters } from './ambiguousDelimiters';
 import { isKnownName, parseName } from './parseName';
@@ -10,8 +9,8 @@ import { splitSegment } from './splitSegment';
 
 export interface ParsedSegment {
   names: readonly ParsedName[];
-  /** Keys that a plain split at commas would produce and `names` do not, and the keys of notes. */
-  literalKeys: readonly string[];
+  /** The keys of titles, footnotes and codes, which are not listed but can still match. */
+  noteKeys: readonly string[];
 }
 
 const WORD = `[A-Za-z\\d${CJK_RANGES}]+`;
@@ -22,16 +21,16 @@ const PLAIN_WORDS = new RegExp(`^${WORD}(?:[ -]${WORD})*$`);
 export const parseSegment = memoiseByText((segment): ParsedSegment => {
   if (PLAIN_WORDS.test(segment)) {
     const name = parseName(segment);
-    if (isCatalogKey(name.printedKey)) return { names: [name], literalKeys: [] };
+    if (isCatalogKey(name.printedKey)) return { names: [name], noteKeys: [] };
   }
   const names: ParsedName[] = [];
-  const literalKeys = segment.split(',').map(normaliseName);
+  const noteKeys: string[] = [];
   for (const { text, isNote } of splitSegment(segment)) {
     for (const name of splitAtAmbiguousDelimiters(parseName(text))) {
       const isListed = isKnownName(name) || (!isNote && foldText(name.printedKey) !== '');
       if (isListed) names.push(name);
-      else literalKeys.push(...name.keys);
+      else noteKeys.push(...name.keys);
     }
   }
-  return { names, literalKeys: literalKeys.filter((key) => key && key !== names[0]?.printedKey) };
+  return { names, noteKeys };
 });

@@ -14,6 +14,8 @@ const INNER_COMMA_CONTEXTS = [
   { before: /(?:^|[,;:.•·|@()[\]】>]|成分|성분| -) ?\d$/, after: /^ ?\d(?![\d.%])/ },
   // `2-Nitropropane-1,3-Diol`, but not `Tripeptide-1,1,2-Hexanediol` or `Blue 1,3-O-Ethyl…`
   { before: /\D1$/, after: /^[2-9][- ]?[^,]{0,12}(?:di|glycol|ジ|グリコ|다이|디)/i },
+  // `Toluene-2,5-Diamine`
+  { before: /-[2-8]$/, after: /^[3-9]-(?:di|ジ|다이|디)/i },
   // `2,5 %`, `1,000,000 ppm`
   { before: /(?:^|[^\d-])\d{1,3}$/, after: /^\d+(?:,\d{3})*(?:\.\d+)? ?(?:%|pp[mb]|mg|iu)/i },
   // `C12,13 Pareth-3`

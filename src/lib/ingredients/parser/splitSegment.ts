@@ -17,11 +17,11 @@ const FORMULA_CODE =
   /\b(?:(?:code )?f\.?i\.?l\b[.: ]{0,3}|formula ?# ?)[a-z]{0,2} ?\d[\w/-]{0,20}/gi;
 /** `【シャンプー】`, `<ILN41968>`, `[수분 크림]` */
 const BRACKETED_TITLE = new RegExp(
-  `[【〈《<](?![ \\d])([^【〈《<】〉》>]{1,80})[】〉》>]|\\[(?=[^\\]]{0,80}[${CJK_RANGES}])([^[\\]]{1,80})\\]`,
+  `[【〈《<](?![ \\d])([^【〈《<】〉》>]{1,80})[】〉》>]|\\[(?<!-\\[)(?=[^\\]]{0,80}[${CJK_RANGES}])([^[\\]]{1,80})\\]`,
   'g',
 );
 /** `Aqua; Urea`, `Aqua • Urea`, `Aqua - Urea`, and `(and)` between the parts of a blend. */
-const DELIMITER = /[;|@\t•·∙⋅●○■□▪◆◇★。]| - |\(and\)/gi;
+const DELIMITER = /[;|@\t•·∙⋅●○■□▪◆◇★。]| - |\(and\)|^and /gi;
 /** `Aqua. Urea` and `Aqua.Urea`, but not `Red No. 7`, `C.I. 77891` or `Denat. (SD Alcohol 40)`. */
 const FULL_STOP =
   /\.(?<!\b(?:no|nr|ext|st|var|sp|spp|ssp|vit|alc|ci|[il])\.)(?= (?![(/]|I\.|[\d.]{1,6} ?%)|(?<=[a-z]{3}\.)[a-z]{3})/gi;
@@ -33,7 +33,7 @@ const CONCENTRATION_BEFORE_NAME = new RegExp(
 const HEADING_WORDS =
   '(?:(?:(?:in)?active|other|full|key) )?(?:ingr[eé]dient(?:s|es|i|en)?|inci|inhaltsstoffe|composition)(?: list)?';
 /** `Inactive Ingredients:` anywhere, and `Ingredients` without a colon before the first name. */
-const LATIN_HEADING = new RegExp(`\\b${HEADING_WORDS} ?:|^ ?${HEADING_WORDS}\\b`, 'gim');
+const LATIN_HEADING = new RegExp(`\\b${HEADING_WORDS} ?:|^ ?${HEADING_WORDS}\\b(?<!dient)`, 'gim');
 /** `全成分`, `その他の成分`, `전성분`. Labels often omit the colon. */
 const CJK_HEADING =
   /(?:全|有効|その他の?|配合|表示)?成 ?分(?:表示|一覧|名)?|(?:전|유효|기타|주요) ?성분/g;
@@ -85,6 +85,9 @@ export function splitSegment(segment: string): Fragment[] {
         .flatMap(splitAtCommas)
         .map(trimPunctuation)
         .filter(Boolean)
-        .map((text) => ({ text, isNote: line.endsWith(':') || CODE.test(text) })),
+        .map((text) => ({
+          text,
+          isNote: line.endsWith(':') || (text !== segment && CODE.test(text)),
+        })),
     );
 }

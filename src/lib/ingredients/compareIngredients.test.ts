@@ -1,0 +1,40 @@
+import { listDisplayNames } from '../../../test/support/ingredientMatching';
+import { compareIngredients, parseIngredientList } from '.';
+
+const compareTexts = (firstText, secondText) =>
+  compareIngredients(parseIngredientList(firstText), parseIngredientList(secondText));
+
+describe('compareIngredients', () => {
+  it('separates shared entries from those in one list', () => {
+    expect(compareTexts('Aqua/Water, Urea', 'Mica, Water')).toMatchObject({
+      shared: [{ displayName: 'Aqua/Water' }],
+      onlyInFirst: [{ displayName: 'Urea' }],
+      onlyInSecond: [{ displayName: 'Mica' }],
+    });
+  });
+
+  it.each([
+    ['香料', 'Parfum'],
+    ['Testus Alba (Testnut) Oil', 'Testnut Oil'],
+    ['Testane 5%', 'TESTANE'],
+  ])('shares %s with %s', (firstText, secondText) => {
+    expect(compareTexts(firstText, secondText)).toMatchObject({
+      onlyInFirst: [],
+      onlyInSecond: [],
+    });
+  });
+
+  it.each([
+    ['Linalool', 'LinaIool'],
+    ['Limonene Geraniol', 'Geraniol'],
+    ['Testane (nano)', 'Probane (nano)'],
+    ['テスト酸(Ca/Na)', 'テスト酸(Ca/Al)'],
+    ['1,2-Testanediol', '1,3-Probanediol'],
+  ])('does not share %s with %s', (firstText, secondText) => {
+    expect(compareTexts(firstText, secondText).shared).toEqual([]);
+  });
+
+  it('lists an ingredient once when a label prints two of its names', () => {
+    expect(listDisplayNames(compareTexts('Aqua, Water', 'Eau').shared)).toEqual(['Aqua']);
+  });
+});

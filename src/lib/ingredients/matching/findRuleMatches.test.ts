@@ -1,0 +1,141 @@
+import * as fc from 'fast-check';
+
+import labelCases from '../../../../test/fixtures/labelCases.json';
+import {
+  buildNamedRule,
+  buildWatchIndex,
+  getMatchConfidence,
+} from '../../../../test/support/ingredientMatching';
+import { buildRuleIndex, findRuleMatches, normaliseName, parseIngredientList } from '..';
+
+describe('an exact match', () => {
+  it.each([
+    ['no-break spaces', 'Aqua,\u00a0Benzyl\u00a0Alcohol', 'Benzyl Alcohol'],
+    ['zero-width characters and soft hyphens', '\ufeffLina\u200blo\u00adol', 'Linalool'],
+    ['a typographic dash', 'Testeth\u201120', 'Testeth-20'],
+    ['a long vowel mark as a hyphen', '水、テストー10', 'テスト-10'],
+    ['missing accents', 'Beurre de Tésté', 'beurre de teste'],
+    ['a rule typed in hiragana', '水、エタノール', 'えたのーる'],
+    ['a colour index read by OCR', 'Talc, Cl 77891', 'Titanium Dioxide'],
+    ['a bare colour index number', 'CI 77491, 77891', 'CI 77891'],
+    ['a name before its colour index', 'Testane CI 12345', 'Testane'],
+    ['a qualifier', 'Certified Organic Testus Oil', 'Testus Oil'],
+    ['synonyms outside the catalog', 'Testus Alba Oil/Testnut Oil', 'Testnut Oil'],
+    ['a common name outside the catalog', 'Testus Alba (Testnut) Oil', 'Testnut Oil'],
+    ['nested brackets', 'Testane (Testus Alba (Testnut) Oil)', 'Testnut Oil'],
+    ['allergens listed in a bracket', 'Parfum (Limonene, Linalool)', 'リナロール'],
+    ['a rule copied from another label', 'Aqua, 香料', 'Parfum (Fragrance)*'],
+    ['a rule with an annotation', 'Testus Alba Oil', 'Testus Alba (Testnut) Oil'],
+    ['a whole text with middle dots', 'テスト酸・アルキル', 'テスト酸アルキル'],
+    ['an unknown name before a colon', 'Testane: soothes. Aqua', 'Testane'],
+    ['a name that is only a code', 'B12345', 'B12345'],
+    ['a patch-test mixture', 'Aqua, Methylisothiazolinone', 'MCI/MI'],
+  ])('is found despite %s', (_, text, term) => {
+    expect(getMatchConfidence(text, term)).toBe('exact');
+  });
+
+  it('is found through an alias', () => {
+    const ruleIndex = buildRuleIndex([buildNamedRule('Testane', 'watch', ['テスタン'])]);
+    expect(findRuleMatches(parseIngredientList('水、テスタン'), ruleIndex)).toMatchObject([
+      { rule: { name: 'Testane' }, entry: { displayName: 'テスタン', index: 1 } },
+    ]);
+  });
+
+  const listUnmatchedPieces = (text) =>
+    text
+      .split(/[,\n]/)
+      .filter((piece) => normaliseName(piece) && getMatchConfidence(text, piece) !== 'exact');
+
+  it('is found for all text between commas or line breaks in the label cases', () => {
+    const texts = labelCases.map((label) => label.ingredientsText);
+    const unwrappedTexts = texts.filter((text) => !text.includes('-\n'));
+    expect(unwrappedTexts.flatMap(listUnmatchedPieces)).toEqual([]);
+  });
+
+  it('is found for all text between commas or line breaks in generated labels', () => {
+    const unit = fc.constantFrom(...'()/,,.:;*%¹・、 \n-1a水', 'Aqua', 'Ingredients', 'Free from ');
+    fc.assert(
+      fc.property(
+        fc.string({ unit, maxLength: 20 }),
+        (text) => /- *\n/.test(text) || listUnmatchedPieces(`Urea,${text}`).length === 0,
+      ),
+      { seed: 1, numRuns: 1000 },
+    );
+  });
+});
+
+describe('a possible match', () => {
+  it.each([
+    ['a missing comma', 'Aqua, Limonene Geraniol', 'Geraniol'],
+    ['a missing comma before a bracket', 'Aqua, Limonene Parfum (Fragrance)', 'Limonene'],
+    ['a missing comma in Korean', '정제수, 리모넨리날룰', 'Linalool'],
+    ['a list without commas', 'Aqua Testane Limonene Geraniol', 'Limonene'],
+    ['a part of a Japanese mixture', '水、テスト液・エタノール', 'Ethanol'],
+    ['a misread letter', 'Aqua, LinaIool', 'Linalool'],
+    ['swapped letters', 'Aqua, Limnoene', 'Limonene'],
+    ['two errors in a long name', 'MethylisothiazoIinene', 'Methylisothiazolinone'],
+    ['a misspelled synonym', 'Aqua, Parfun', 'Fragrance'],
+    ['a misspelled group member', 'Aqua, Geranoil', 'Fragrance mix I'],
+    ['a misspelled rule', 'Aqua, Parfum', 'Fragrence'],
+    ['a wrapped name outside the catalog', 'Aqua, Testus\nAlba Oil', 'Testus Alba Oil'],
+    ['two lines that may be one name', 'Lanolin\nAlcohol', 'Lanolin Alcohol'],
+    ['a named fragrance', 'Aqua, Amber Musk Fragrance', 'Parfum'],
+    ['the common name of a plant', 'Testus Alba (Testnut) Seed Oil', 'Testnut Oil'],
+    ['a group name on the label', 'Aqua, Parabens', 'Methylparaben'],
+  ])('is given for %s', (_, text, term) => {
+    expect(getMatchConfidence(text, term)).toBe('possible');
+  });
+
+  it('is never given for a good rule', () => {
+    const ruleIndex = buildRuleIndex([buildNamedRule('Linalool', 'good')]);
+    expect(findRuleMatches(parseIngredientList('LinaIool'), ruleIndex)).toEqual([]);
+  });
+});
+
+describe('no match', () => {
+  it.each([
+    ['a substring of an unknown name', 'Testyl Alcohol', 'Alcohol'],
+    ['the second line of a wrapped name', 'Aqua, Benzyl\nAlcohol', 'Ethanol'],
+    ['two catalog names one edit apart', 'Ethylparaben', 'Methylparaben'],
+    ['names that differ in a digit', 'Testosorbate 21', 'Testosorbate 20'],
+    ['a name with an added digit', 'Testosorbate-1', 'Testosorbate'],
+    ['short names one edit apart', 'Mint', 'Mist'],
+    ['a monomer of a polymer', 'Dimethicone/Testyl Crosspolymer', 'Dimethicone'],
+    ['the substrate of a ferment', 'Testobacillus/Honey Ferment', 'Testobacillus'],
+    ['a component in a Japanese bracket', '(ジメチコン/テスト)クロスポリマー', 'ジメチコン'],
+    ['a claim with a colon', 'Aqua. Free from: parfum', 'Parfum'],
+    ['a claim as a suffix', 'Aqua, Fragrance-free', 'Fragrance'],
+    ['a negated fragrance', 'Aqua. No added fragrance', 'Fragrance'],
+    ['a part of a rule name with a comma', 'Limonene', 'Limonene, Linalool'],
+    ['a blank rule', 'Aqua, , Urea', ' '],
+  ])('is given for %s', (_, text, term) => {
+    expect(getMatchConfidence(text, term)).toBe('none');
+  });
+});
+
+describe('findRuleMatches', () => {
+  it('names the group and the member behind a group match', () => {
+    const matches = findRuleMatches(
+      parseIngredientList('メチルパラベン'),
+      buildWatchIndex('Parabens'),
+    );
+    expect(matches).toMatchObject([
+      { group: { id: 'parabens' }, member: { inci: 'Methylparaben' } },
+    ]);
+  });
+
+  it('returns one match when several names of an entry match one rule', () => {
+    const ruleIndex = buildRuleIndex([buildNamedRule('Parfum', 'watch', ['Fragrance'])]);
+    expect(findRuleMatches(parseIngredientList('Parfum/Fragrance'), ruleIndex)).toHaveLength(1);
+  });
+
+  it('returns only the watch match when a good rule matches the same entry', () => {
+    const ruleIndex = buildRuleIndex([
+      buildNamedRule('Geraniol', 'good'),
+      buildNamedRule('Fragrance mix I'),
+    ]);
+    expect(findRuleMatches(parseIngredientList('Geraniol'), ruleIndex)).toMatchObject([
+      { rule: { kind: 'watch' } },
+    ]);
+  });
+});

@@ -1,0 +1,39 @@
+import { memoiseByText } from '../cache';
+import { cleanText } from '../text/cleanText';
+import { normaliseName } from '../text/normaliseName';
+import type { IngredientEntry } from '../types';
+
+const PLAIN_DELIMITER = /[,\n]/;
+/** How many entries ahead to look for the one that a piece of text became. */
+const MAX_LOOKAHEAD = 3;
+
+const getLiteralKey = memoiseByText(normaliseName);
+
+/**
+ * Guarantees that a rule equal to any text between commas or line breaks matches, however the
+ * parser read that text, by adding its normalised form to the nearest entry. `wrappedParts` are the
+ * exception, so that `Alcohol` does not match `Cetearyl⏎Alcohol`.
+ */
+export function addLiteralKeys(
+  text: string,
+  entries: readonly IngredientEntry[],
+  wrappedParts: ReadonlySet<string>,
+): void {
+  if (entries.length === 0) return;
+  const entryByName = new Map<string, IngredientEntry>();
+  entries.forEach((entry) => entryByName.set(entry.displayName, entry));
+  let nearestEntry = entries[0];
+  text.split(PLAIN_DELIMITER).forEach((untrimmedPiece) => {
+    const piece = untrimmedPiece.trim();
+    nearestEntry = entryByName.get(piece) ?? nearestEntry;
+    if (piece === nearestEntry.displayName || piece === '' || wrappedParts.has(piece)) return;
+    const cleanPiece = cleanText(piece);
+    nearestEntry =
+      entries
+        .slice(nearestEntry.index + 1, nearestEntry.index + 1 + MAX_LOOKAHEAD)
+        .find(
+          ({ displayName }) => cleanPiece.includes(displayName) || displayName.includes(cleanPiece),
+        ) ?? nearestEntry;
+    nearestEntry.literalKeys.push(getLiteralKey(piece));
+  });
+}
