@@ -3,7 +3,8 @@ import { countUtf8Bytes } from '@/storage/storedValue';
 
 import type { StandInOptions } from './operationHook';
 
-const ANDROID_DEFAULT_TOTAL_BYTES = 6 * 1024 * 1024;
+/** The database size that plugins/withAsyncStorageSize.ts sets. */
+const ANDROID_TOTAL_BYTES = 256 * 1024 * 1024;
 const ANDROID_READABLE_VALUE_BYTES = 2 * 1024 * 1024;
 
 interface MemoryStorageOptions extends StandInOptions {
@@ -21,7 +22,7 @@ export interface MemoryStorage extends KeyValueStorage {
  * `onOperation` fails stays readable and is persisted by the next write that succeeds.
  */
 export function createMemoryStorage({
-  maxTotalBytes = ANDROID_DEFAULT_TOTAL_BYTES,
+  maxTotalBytes = ANDROID_TOTAL_BYTES,
   onOperation,
 }: MemoryStorageOptions = {}): MemoryStorage {
   const entries = new Map<string, { value: string; byteCount: number }>();

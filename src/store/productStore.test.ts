@@ -148,7 +148,7 @@ describe('reviews', () => {
     const { actions, productId, getRecord, services } = await createProductContext();
     await actions.saveReview(productId, buildReviewInput());
     const [review] = getRecord().reviews;
-    services.clock.now = () => new Date(2027, 5, 1);
+    services.clock.setNow(new Date(2027, 5, 1));
     await actions.saveReview(productId, buildReviewInput({ redness: 3 }), review.id);
     expect(getRecord().reviews).toEqual([{ ...review, redness: 3 }]);
   });

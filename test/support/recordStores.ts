@@ -8,6 +8,7 @@ import type { ProductInput, ReviewInput } from '@/store/productStore';
 import type { RuleInput } from '@/store/ruleStore';
 import type { Period } from '@/types/records';
 
+import { createFakeClock } from '../../dev/standIns/fakeClock';
 import { createMemoryBackupFiles } from '../../dev/standIns/memoryBackupFiles';
 import { createMemoryPhotos } from '../../dev/standIns/memoryPhotos';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
@@ -22,7 +23,7 @@ export function createRecordServices(options: StandInOptions = {}) {
     storage: createMemoryStorage(options),
     photos: createMemoryPhotos(options),
     backupFiles: createMemoryBackupFiles(options),
-    clock: { now: () => NOW },
+    clock: createFakeClock(NOW),
   };
 }
 
@@ -74,7 +75,35 @@ export async function addProduct(
   return record.product.id;
 }
 
+/** Fills every store through its actions, and returns the id of a reviewed product with a photo. */
+async function populateStores(stores: RecordStores, services: RecordServices) {
+  const productId = await addProduct(stores, {
+    name: 'Rice Toner',
+    photo: await createPhotoChange(services),
+  });
+  await addProduct(stores, { name: 'Night Cream' });
+  await stores.products.getState().saveReview(productId, buildReviewInput({ memo: 'しっとり 🌿' }));
+  await stores.rules.getState().saveRule(buildRuleInput({ aliases: ['エタノール'] }));
+  await stores.settings.getState().updateSettings({ reminderTime: '21:30', appearance: 'dark' });
+  await stores.analysis.getState().saveAnalysis({ text: 'Tends to be dry.', reviewCount: 3 });
+  return productId;
+}
+
+export async function launchPopulatedStores(options: StandInOptions = {}) {
+  const services = createRecordServices(options);
+  const stores = await launchStores(services);
+  return { services, stores, productId: await populateStores(stores, services) };
+}
+
 export function ignoreProgress() {}
+
+export async function exportContents(
+  stores: RecordStores,
+  { backupFiles }: ReturnType<typeof createRecordServices>,
+) {
+  await stores.dataset.getState().exportBackup(ignoreProgress);
+  return backupFiles.sharedFiles.at(-1)!.contents;
+}
 
 export async function importPickedBackup(stores: RecordStores) {
   const { pickBackup, importBackup, discardBackup } = stores.dataset.getState();
