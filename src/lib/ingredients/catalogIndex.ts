@@ -9,6 +9,8 @@ export type CatalogItem =
 
 export interface CatalogRecord {
   item: CatalogItem;
+  /** Undefined for a group. */
+  catalogId?: string;
   /** The INCI or group name first, then the other Latin-script, Japanese and Korean names. */
   names: string[];
   /** The lookup key of each of `names`. The first is the canonical key. */
@@ -40,7 +42,8 @@ function createRecord(item: CatalogItem): CatalogRecord {
   const source = item.type === 'group' ? item.group : item.ingredient;
   const mainName = item.type === 'group' ? item.group.name : item.ingredient.inci;
   const names = [mainName].concat(source.names ?? [], source.ja ?? [], source.ko ?? []);
-  return { item, names, keys: names.map(toLookupKey) };
+  const catalogId = item.type === 'group' ? undefined : mainName;
+  return { item, catalogId, names, keys: names.map(toLookupKey) };
 }
 
 export const listCatalogRecords = createLazyValue(() => [
@@ -53,7 +56,7 @@ export const listCatalogRecords = createLazyValue(() => [
 const getRecordsByKey = createLazyValue(() => {
   const recordsByKey = new Map<string, CatalogRecord>();
   for (const record of listCatalogRecords()) {
-    for (const key of record.keys) recordsByKey.set(key, record);
+    record.keys.forEach((key) => recordsByKey.set(key, record));
   }
   return recordsByKey;
 });
@@ -72,6 +75,13 @@ export function resolveKey(key: string): string {
 }
 
 export function getCatalogId(key: string): string | undefined {
-  const item = findCatalogRecord(key)?.item;
-  return item?.type === 'ingredient' ? item.ingredient.inci : undefined;
+  return findCatalogRecord(key)?.catalogId;
+}
+
+/** The record of `key` and, for a group, those of its members. Empty for an unknown key. */
+export function listCoveredRecords(key: string): CatalogRecord[] {
+  const record = findCatalogRecord(key);
+  if (!record) return [];
+  const members = record.item.type === 'group' ? record.item.members : [];
+  return [record, ...members.flatMap(({ inci }) => findCatalogRecord(toLookupKey(inci)) ?? [])];
 }

@@ -1,22 +1,23 @@
 import { memoiseByObject } from './cache';
 import { type CatalogItem, findCatalogRecord, isCatalogKey, resolveKey } from './catalogIndex';
 import { removeDuplicates } from './collections';
-import { parseName } from './parser/parseName';
+import { removeAnnotations } from './parser/brackets';
+import { isKnownName, parseName } from './parser/parseName';
 import { cleanText } from './text/cleanText';
-import type { ParsedName, RuleNames } from './types';
+import type { RuleNames } from './types';
 
 /** What a name matches besides its own spelling. */
 export type NameDescription = CatalogItem | { type: 'unknown' };
 
-function parseRuleName(name: string): ParsedName {
-  return parseName(cleanText(name).trim());
-}
-
 /** A rule name is read like one label entry, so the rule `Aqua/Water` matches the entry `Water`. */
 export function listNameKeys(name: string): string[] {
-  const { printedKey, identityKeys } = parseRuleName(name);
+  const text = cleanText(name).trim();
+  const { printedKey, identityKeys } = parseName(text);
   if (printedKey === '') return [];
-  return isCatalogKey(printedKey) ? [resolveKey(printedKey)] : [printedKey, ...identityKeys];
+  if (isCatalogKey(printedKey)) return [resolveKey(printedKey)];
+  // In `Salicylic Acid (BHA)` the bracket explains the name and is not a second ingredient.
+  const mainName = parseName(removeAnnotations(text));
+  return [printedKey, ...(isKnownName(mainName) ? mainName.identityKeys : identityKeys)];
 }
 
 /** The canonical keys of a rule's name and aliases, without the members of a group. */

@@ -1,7 +1,8 @@
 import { memoiseByObject, memoiseByText } from './cache';
-import { type CatalogRecord, findCatalogRecord } from './catalogIndex';
+import { listCoveredRecords } from './catalogIndex';
 import { getProductEntries, type LabelledProduct } from './productLabels';
 import { foldText, toLookupKey } from './text/lookupKey';
+import { isAscii } from './text/normaliseName';
 
 const COMMA = /[,、，]/;
 const LINE_BREAKS = /\n/g;
@@ -15,28 +16,24 @@ const getSearchText = memoiseByObject(({ ingredientsRaw }: LabelledProduct) => {
   return `,${foldText(text)},`;
 });
 
-function listQueryRecords(query: string): CatalogRecord[] {
-  const record = findCatalogRecord(toLookupKey(query));
-  if (!record) return [];
-  const members = record.item.type === 'group' ? record.item.members : [];
-  return [record, ...members.flatMap(({ inci }) => listQueryRecords(inci))];
-}
-
 const getProductFilter = memoiseByText((query): ((product: LabelledProduct) => boolean) => {
   const foldedQuery = foldText(query);
   if (foldedQuery === '' || foldedQuery === ',') return () => false;
-  const records = listQueryRecords(query);
+  const records = listCoveredRecords(toLookupKey(query));
   const spellings = records.flatMap(({ keys }) => keys);
+  const asciiSpellings = spellings.filter(isAscii);
   const canonicalKeys = new Set(records.map(({ keys }) => keys[0]));
   const isCanonicalKey = (key: string): boolean => canonicalKeys.has(key);
   return (product) => {
     const searchText = getSearchText(product);
     if (searchText.includes(foldedQuery)) return true;
-    const foundSpellings = spellings.filter((spelling) => searchText.includes(spelling));
-    if (foundSpellings.length === 0) return false;
+    if (spellings.length === 0) return false;
+    const candidates = isAscii(searchText) ? asciiSpellings : spellings;
+    const spelling = candidates.find((candidate) => searchText.includes(candidate));
+    if (spelling === undefined) return false;
     // Parsing is the slow step, so it only decides whether a spelling is part of a longer name.
     return (
-      foundSpellings.some((spelling) => searchText.includes(`,${spelling},`)) ||
+      searchText.includes(`,${spelling},`) ||
       getProductEntries(product).some(({ name }) => name.keys.some(isCanonicalKey))
     );
   };

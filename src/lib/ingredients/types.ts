@@ -16,6 +16,8 @@ export interface ParsedName {
   identityKeys: readonly string[];
   /** The names outside brackets that the catalog does not know. */
   unknownNames: readonly string[];
+  /** `Lemon` and `Lemon Oil` for `Citrus Limon (Lemon) Peel Oil`. They give possible matches. */
+  partialKeys: readonly string[];
 }
 
 export interface IngredientEntry {

@@ -99,6 +99,8 @@ describe('no match', () => {
     ['two catalog names one edit apart', 'Ethylparaben', 'Methylparaben'],
     ['names that differ in a digit', 'Testosorbate 21', 'Testosorbate 20'],
     ['a name with an added digit', 'Testosorbate-1', 'Testosorbate'],
+    ['vitamins with different letters', 'Vitamin Q', 'Vitamin E'],
+    ['the explanation in a rule name', 'BHA', 'Salicylic Acid (BHA)'],
     ['short names one edit apart', 'Mint', 'Mist'],
     ['a monomer of a polymer', 'Dimethicone/Testyl Crosspolymer', 'Dimethicone'],
     ['the substrate of a ferment', 'Testobacillus/Honey Ferment', 'Testobacillus'],

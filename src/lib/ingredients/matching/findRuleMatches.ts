@@ -1,25 +1,33 @@
-import type { IngredientEntry, MatchConfidence, RuleMatch, RuleTarget } from '../types';
+import { concatLists, NONE, removeDuplicates } from '../collections';
+import type { IngredientEntry, RuleMatch } from '../types';
 import { isWatchTarget, type RuleIndex } from './ruleIndex';
 
 /** One match for each rule that `entry` matches, exact matches first. */
-export function findEntryMatches(entry: IngredientEntry, ruleIndex: RuleIndex): RuleMatch[] {
-  const matches: RuleMatch[] = [];
-  const { exact, possible } = ruleIndex.findNameTargets(entry.name);
-  const { literalKeys, wrappedKeys } = entry;
-  if (exact.length + possible.length + literalKeys.length + wrappedKeys.length === 0)
-    return matches;
-
-  function addMatches(targets: readonly RuleTarget[], confidence: MatchConfidence): void {
-    targets.forEach(({ rule, group, member }) => {
-      if (matches.some((match) => match.rule === rule)) return;
-      matches.push({ rule, group, member, entry, confidence });
-    });
+export function findEntryMatches(
+  entry: IngredientEntry,
+  ruleIndex: RuleIndex,
+): readonly RuleMatch[] {
+  let { exact, possible } = ruleIndex.findNameTargets(entry.name);
+  if (entry.literalKeys.length > 0) {
+    exact = concatLists(exact, ruleIndex.findKeyTargets(removeDuplicates(entry.literalKeys)));
   }
+  if (entry.wrappedKeys.length > 0) {
+    const wrappedTargets = ruleIndex.findKeyTargets(removeDuplicates(entry.wrappedKeys));
+    possible = concatLists(possible, wrappedTargets.filter(isWatchTarget));
+  }
+  if (exact.length === 0 && possible.length === 0) return NONE;
 
-  addMatches(exact, 'exact');
-  addMatches(ruleIndex.findKeyTargets(literalKeys), 'exact');
-  addMatches(possible, 'possible');
-  addMatches(ruleIndex.findKeyTargets(wrappedKeys).filter(isWatchTarget), 'possible');
+  const matches: RuleMatch[] = [];
+  concatLists(exact, possible).forEach(({ rule, group, member }, index) => {
+    if (matches.some((match) => match.rule === rule)) return;
+    matches.push({
+      rule,
+      group,
+      member,
+      entry,
+      confidence: index < exact.length ? 'exact' : 'possible',
+    });
+  });
   return matches;
 }
 

@@ -1,4 +1,4 @@
-import { appendToKey } from '../collections';
+import { appendToKey, NONE } from '../collections';
 import { hasCjkCharacter } from '../text/cleanText';
 import { isWithinEditDistance } from './editDistance';
 
@@ -7,9 +7,17 @@ const MIN_LATIN_LENGTH_FOR_ONE_EDIT = 6;
 const MIN_CJK_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 16;
 const MAX_EDIT_COUNT = 2;
-const NON_DIGITS = /\D+/g;
+/** Numbers and vitamin letters tell ingredients apart, so a difference in them is no misspelling. */
+const DESIGNATOR = /\d|(?:vitamin|ビタミン|비타민)[a-z]/g;
 
-export type FuzzyIndex = ReadonlyMap<number, Map<string, string[]>>;
+interface Candidate {
+  key: string;
+  maxEditCount: number;
+  characterMask: number;
+}
+
+/** Candidates by key length, then by prefix and by suffix. */
+export type FuzzyIndex = (Map<string, Candidate[]> | undefined)[];
 
 function getMaxEditCount(key: string): number {
   if (key.length >= MIN_LENGTH_FOR_TWO_EDITS) return MAX_EDIT_COUNT;
@@ -22,39 +30,58 @@ function getAffixLength(keyLength: number): number {
   return Math.floor((keyLength - 1) / (keyLength >= MIN_LENGTH_FOR_TWO_EDITS ? 3 : 2));
 }
 
-/** Groups keys by length, then by prefix and suffix, so that a search compares only a few. */
+/** One bit per character, set when it occurs an odd number of times. An edit flips at most two. */
+function calculateCharacterMask(key: string): number {
+  let mask = 0;
+  for (let offset = 0; offset < key.length; offset += 1) mask ^= 1 << (key.charCodeAt(offset) % 32);
+  return mask;
+}
+
+function hasAtMostBits(mask: number, maxBitCount: number): boolean {
+  let remainingBits = mask;
+  for (let count = 0; count < maxBitCount; count += 1) remainingBits &= remainingBits - 1;
+  return remainingBits === 0;
+}
+
 export function buildFuzzyIndex(keys: Iterable<string>): FuzzyIndex {
-  const index = new Map<number, Map<string, string[]>>();
+  const index: FuzzyIndex = [];
   for (const key of keys) {
-    if (getMaxEditCount(key) === 0) continue;
-    const keysByAffix = index.get(key.length) ?? new Map<string, string[]>();
+    const maxEditCount = getMaxEditCount(key);
+    if (maxEditCount === 0) continue;
+    const candidate = { key, maxEditCount, characterMask: calculateCharacterMask(key) };
+    const candidatesByAffix = (index[key.length] ??= new Map<string, Candidate[]>());
     const affixLength = getAffixLength(key.length);
-    appendToKey(keysByAffix, key.slice(0, affixLength), key);
-    appendToKey(keysByAffix, key.slice(-affixLength), key);
-    index.set(key.length, keysByAffix);
+    appendToKey(candidatesByAffix, key.slice(0, affixLength), candidate);
+    appendToKey(candidatesByAffix, key.slice(-affixLength), candidate);
   }
   return index;
 }
 
-function isSimilarKey(key: string, candidate: string): boolean {
-  return (
-    isWithinEditDistance(key, candidate, getMaxEditCount(candidate)) &&
-    key.replace(NON_DIGITS, '') === candidate.replace(NON_DIGITS, '')
-  );
+function listCandidates(key: string, index: FuzzyIndex): readonly Candidate[] {
+  let candidates: readonly Candidate[] = NONE;
+  const maxLength = Math.min(key.length + MAX_EDIT_COUNT, index.length - 1);
+  for (let length = Math.max(key.length - MAX_EDIT_COUNT, 0); length <= maxLength; length += 1) {
+    const candidatesByAffix = index[length];
+    if (!candidatesByAffix) continue;
+    const affixLength = getAffixLength(length);
+    const byPrefix = candidatesByAffix.get(key.slice(0, affixLength));
+    const bySuffix = candidatesByAffix.get(key.slice(-affixLength));
+    if (byPrefix || bySuffix) candidates = candidates.concat(byPrefix ?? NONE, bySuffix ?? NONE);
+  }
+  return candidates;
 }
 
-/** The indexed keys within a small edit distance of `key` that have the same digits. */
-export function findSimilarKeys(key: string, index: FuzzyIndex): string[] {
-  const similarKeys: string[] = [];
-  for (let length = key.length - MAX_EDIT_COUNT; length <= key.length + MAX_EDIT_COUNT; length++) {
-    const keysByAffix = index.get(length);
-    if (!keysByAffix) continue;
-    const affixLength = getAffixLength(length);
-    for (const affix of [key.slice(0, affixLength), key.slice(-affixLength)]) {
-      keysByAffix.get(affix)?.forEach((candidate) => {
-        if (isSimilarKey(key, candidate)) similarKeys.push(candidate);
-      });
-    }
-  }
-  return similarKeys;
+/** The indexed keys within a small edit distance of `key` that have the same designators. */
+export function findSimilarKeys(key: string, index: FuzzyIndex): readonly string[] {
+  const candidates = listCandidates(key, index);
+  if (candidates.length === 0) return NONE;
+  const characterMask = calculateCharacterMask(key);
+  return candidates
+    .filter(
+      (candidate) =>
+        hasAtMostBits(characterMask ^ candidate.characterMask, candidate.maxEditCount * 2) &&
+        isWithinEditDistance(key, candidate.key, candidate.maxEditCount) &&
+        key.match(DESIGNATOR)?.join() === candidate.key.match(DESIGNATOR)?.join(),
+    )
+    .map((candidate) => candidate.key);
 }

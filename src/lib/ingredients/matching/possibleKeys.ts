@@ -1,8 +1,12 @@
 import { memoiseByObject } from '../cache';
-import { findCatalogRecord, FRAGRANCE_CATALOG_ID, isCatalogKey, resolveKey } from '../catalogIndex';
-import { listAnnotations } from '../parser/brackets';
-import { MAX_NAME_LENGTH } from '../parser/parseName';
-import { getLastWord, isCompoundName } from '../parser/synonyms';
+import {
+  FRAGRANCE_CATALOG_ID,
+  isCatalogKey,
+  listCoveredRecords,
+  resolveKey,
+} from '../catalogIndex';
+import { NONE } from '../collections';
+import { isCompoundName } from '../parser/synonyms';
 import { hasCjkCharacter } from '../text/cleanText';
 import { foldText, toLookupKey } from '../text/lookupKey';
 import type { ParsedName } from '../types';
@@ -58,26 +62,21 @@ function listEmbeddedKeys(text: string): string[] {
   return listUndelimitedKeys(text).concat(listCjkWordKeys(text), fragranceKeys);
 }
 
-/** `Lemon` and `Lemon Oil` for `Citrus Limon (Lemon) Peel Oil`, unless the catalog tells them apart. */
-function listCommonNameKeys({ displayName, catalogId }: ParsedName): string[] {
-  if (displayName.length > MAX_NAME_LENGTH) return [];
-  return listAnnotations(displayName)
-    .filter(({ suffix }) => suffix !== '')
-    .flatMap(({ content, suffix }) => [content, content + getLastWord(suffix)])
-    .map(toLookupKey)
-    .filter((key) => catalogId === undefined || !isCatalogKey(key));
-}
+const listUnknownNameKeys = memoiseByObject(({ unknownNames, partialKeys }: ParsedName) =>
+  unknownNames.flatMap(listEmbeddedKeys).concat(partialKeys).map(resolveKey),
+);
 
 /** A label that prints a group name, such as `パラベン`, may contain any member. */
 function listMemberKeys(key: string): string[] {
-  const item = findCatalogRecord(key)?.item;
-  return item?.type === 'group' ? item.members.map(({ inci }) => toLookupKey(inci)) : [];
+  return listCoveredRecords(key).map(({ keys }) => keys[0]);
 }
 
 /** The canonical keys of the ingredients that `name` may stand for, spelling errors aside. */
-export const listPossibleKeys = memoiseByObject((name: ParsedName) =>
-  name.unknownNames
-    .flatMap(listEmbeddedKeys)
-    .concat(listCommonNameKeys(name), name.catalogId ? [] : listMemberKeys(name.identityKeys[0]))
-    .map(resolveKey),
-);
+export function listPossibleKeys(name: ParsedName): readonly string[] {
+  if (name.unknownNames.length > 0) return listUnknownNameKeys(name);
+  if (name.catalogId === undefined) return listMemberKeys(name.identityKeys[0]);
+  // The catalog tells its own names apart: orange flower oil is not `Orange Oil`.
+  return name.partialKeys.length === 0
+    ? NONE
+    : name.partialKeys.filter((key) => !isCatalogKey(key));
+}

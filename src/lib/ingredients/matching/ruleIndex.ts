@@ -1,6 +1,6 @@
 import { createLazyValue, memoiseByObject } from '../cache';
-import { findCatalogRecord, isCatalogKey, resolveKey } from '../catalogIndex';
-import { appendToKey } from '../collections';
+import { findCatalogRecord, isCatalogKey, listCoveredRecords, resolveKey } from '../catalogIndex';
+import { appendToKey, concatLists, NONE, removeDuplicates } from '../collections';
 import { listNormalisedKeys } from '../normalisedFields';
 import { listRuleKeys } from '../ruleNames';
 import { toLookupKey } from '../text/lookupKey';
@@ -17,7 +17,7 @@ export interface NameTargets {
 /** Callers outside this directory read `rules` only. */
 export interface RuleIndex {
   rules: readonly MatchableRule[];
-  findKeyTargets: (keys: readonly string[]) => RuleTarget[];
+  findKeyTargets: (keys: readonly string[]) => readonly RuleTarget[];
   findNameTargets: (name: ParsedName) => NameTargets;
 }
 
@@ -48,45 +48,54 @@ function indexTargets(rules: readonly MatchableRule[]): TargetsByKey {
   return targetsByKey;
 }
 
-/** Returns a search for the watch keys that a key may misspell. Two catalog names never do. */
-function createSpellingSearch(targetsByKey: TargetsByKey): (key: string) => string[] {
-  const catalogKeys: string[] = [];
-  const customKeys: string[] = [];
-  targetsByKey.forEach((targets, key) => {
-    if (!targets.some(isWatchTarget)) return;
-    const record = findCatalogRecord(key);
-    if (record) catalogKeys.push(...record.keys);
-    else customKeys.push(key);
-  });
-  const catalogIndex = buildFuzzyIndex(new Set(catalogKeys));
+/** Returns a search for the watch keys that a name may misspell. Two catalog names never do. */
+function createSpellingSearch(
+  rules: readonly MatchableRule[],
+): (name: ParsedName) => readonly string[] {
+  const catalogKeys = new Set<string>();
+  const customKeys = new Set<string>();
+  for (const key of rules.filter(({ kind }) => kind === 'watch').flatMap(listRuleKeys)) {
+    if (!isCatalogKey(key)) customKeys.add(key);
+    else
+      for (const { keys } of listCoveredRecords(key))
+        keys.forEach((spelling) => catalogKeys.add(spelling));
+  }
+  const catalogIndex = buildFuzzyIndex(catalogKeys);
   const customIndex = buildFuzzyIndex(customKeys);
-  return (key) => {
-    const similarKeys = findSimilarKeys(key, customIndex);
-    if (isCatalogKey(key)) return similarKeys;
-    return similarKeys.concat(findSimilarKeys(key, catalogIndex).map(resolveKey));
+  return ({ keys, unknownNames }) => {
+    let similarKeys: readonly string[] = NONE;
+    for (let index = 0; index < keys.length; index += 1) {
+      const key = keys[index];
+      similarKeys = concatLists(similarKeys, findSimilarKeys(key, customIndex));
+      if (unknownNames.length === 0 || isCatalogKey(key)) continue;
+      similarKeys = concatLists(similarKeys, findSimilarKeys(key, catalogIndex).map(resolveKey));
+    }
+    return similarKeys;
   };
 }
 
 /** Indexes immutable rules. All work, including the catalog index, waits for the first match. */
 export function buildRuleIndex(rules: readonly MatchableRule[]): RuleIndex {
   const getTargetsByKey = createLazyValue(() => indexTargets(rules));
-  const getSpellingSearch = createLazyValue(() => createSpellingSearch(getTargetsByKey()));
+  const getSpellingSearch = createLazyValue(() => createSpellingSearch(rules));
 
-  function findKeyTargets(keys: readonly string[]): RuleTarget[] {
-    const targetsByKey = getTargetsByKey();
-    const targets: RuleTarget[] = [];
+  function findKeyTargets(keys: readonly string[]): readonly RuleTarget[] {
+    let targets: readonly RuleTarget[] = NONE;
     for (let index = 0; index < keys.length; index += 1) {
-      const keyTargets = targetsByKey.get(keys[index]);
-      if (keyTargets) targets.push(...keyTargets);
+      const keyTargets = getTargetsByKey().get(keys[index]);
+      if (keyTargets) targets = concatLists(targets, keyTargets);
     }
     return targets;
   }
 
   const findNameTargets = memoiseByObject((name: ParsedName): NameTargets => {
-    const possibleKeys = listPossibleKeys(name).concat(...name.keys.map(getSpellingSearch()));
+    const possibleKeys = concatLists(listPossibleKeys(name), getSpellingSearch()(name));
     return {
       exact: findKeyTargets(name.keys),
-      possible: findKeyTargets(possibleKeys).filter(isWatchTarget),
+      possible:
+        possibleKeys.length === 0
+          ? NONE
+          : findKeyTargets(removeDuplicates(possibleKeys)).filter(isWatchTarget),
     };
   });
 

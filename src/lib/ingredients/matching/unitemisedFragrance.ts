@@ -64,12 +64,12 @@ export function findUnitemisedFragrance(
   ruleIndex: RuleIndex,
   exactMatches: readonly RuleMatch[],
 ): UnitemisedFragrance | null {
-  const entry = entries.find(isFragranceEntry);
-  if (!entry) return null;
+  if (entries.length === 0) return null;
   const rules = listAllergenRules(ruleIndex).filter(
     (rule) => !exactMatches.some((match) => match.rule === rule),
   );
-  if (rules.length === 0) return null;
+  const entry = rules.length > 0 && entries.find(isFragranceEntry);
+  if (!entry) return null;
   const isItemised =
     !entry.displayName.includes(JAPANESE_FRAGRANCE) && entries.some(isItemisedAllergen);
   return isItemised ? null : { entry, rules };

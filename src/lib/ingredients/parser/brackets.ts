@@ -12,8 +12,8 @@ export interface Annotation {
   suffix: string;
 }
 
-export function hasBracket(text: string): boolean {
-  return text.search(BRACKET_CHARACTER) !== -1;
+function hasOpeningBracket(text: string): boolean {
+  return text.includes('(') || text.includes('[');
 }
 
 function isAnnotation(content: string, name: string): boolean {
@@ -21,24 +21,28 @@ function isAnnotation(content: string, name: string): boolean {
 }
 
 export function removeAnnotations(name: string): string {
+  if (!hasOpeningBracket(name)) return name.trim();
   return name
     .replace(BRACKET, (bracket, content: string) => (isAnnotation(content, name) ? ' ' : bracket))
     .trim();
 }
 
 export function listAnnotations(name: string): Annotation[] {
-  if (!hasBracket(name)) return [];
-  return Array.from(name.matchAll(BRACKET))
-    .filter(([, content]) => content.trim() !== '' && isAnnotation(content, name))
-    .map((match) => ({
-      content: match[1],
-      suffix: removeAnnotations(name.slice(match.index + match[0].length)),
-    }));
+  const annotations: Annotation[] = [];
+  if (!hasOpeningBracket(name)) return annotations;
+  // `replace` is used as an iterator because `matchAll` copies the expression on each call.
+  name.replace(BRACKET, (bracket, content: string, offset: number) => {
+    if (isAnnotation(content, name)) {
+      annotations.push({ content, suffix: removeAnnotations(name.slice(offset + bracket.length)) });
+    }
+    return '';
+  });
+  return annotations;
 }
 
 /** Splits at each unpaired bracket, and removes a pair that encloses the whole text. */
 export function splitAtUnpairedBrackets(text: string): string[] {
-  if (!hasBracket(text)) return [text];
+  if (text.search(BRACKET_CHARACTER) === -1) return [text];
   const openOffsets: number[] = [];
   const splitOffsets: number[] = [];
   for (const { 0: bracket, index: offset } of text.matchAll(BRACKET_CHARACTER)) {

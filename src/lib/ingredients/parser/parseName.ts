@@ -1,11 +1,11 @@
 import { memoiseByText } from '../cache';
-import { getCatalogId, isCatalogKey, resolveKey } from '../catalogIndex';
-import { removeDuplicates } from '../collections';
-import { foldText, toLookupKey } from '../text/lookupKey';
+import { findCatalogRecord, getCatalogId, isCatalogKey, resolveKey } from '../catalogIndex';
+import { NONE, removeDuplicates } from '../collections';
+import { hasNameCharacter, toLookupKey } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { listAnnotations, removeAnnotations } from './brackets';
 import { splitAtCommas } from './splitAtCommas';
-import { splitSynonyms } from './synonyms';
+import { getLastWord, splitSynonyms } from './synonyms';
 
 /** Longer text is prose or a list without delimiters. The limit keeps parsing linear. */
 export const MAX_NAME_LENGTH = 250;
@@ -20,45 +20,56 @@ const COLOUR_INDEX = /\bc\.? ?[il1]\.? ?(\d{5})(?::\d)?(?!\d)/gi;
 const QUALIFIER = /^(?:(?:certified|organic|natural|pure|purified|contains) )+| (?:usp|nf|bio)$/gi;
 const COMPOSITE_NAME_SIGN = /[([\\/]|\d{5}/;
 
-/** `Parfum (Fragrance)` gives Fragrance; `Butyrospermum Parkii (Shea) Butter` gives Shea Butter. */
-function listBracketNames(name: string): string[] {
-  return listAnnotations(name).flatMap(({ content, suffix }) =>
-    splitAtCommas(content)
-      .flatMap(splitSynonyms)
-      .map((synonym) => `${synonym} ${suffix}`),
-  );
-}
-
-function listKeys(names: readonly string[]): string[] {
-  return removeDuplicates(names).filter(foldText).map(toLookupKey);
-}
-
-function parseSimpleName(displayName: string, printedKey: string): ParsedName {
-  const resolvedKey = resolveKey(printedKey);
+function parseSimpleName(displayName: string, text: string, printedKey: string): ParsedName {
+  const record = findCatalogRecord(printedKey);
+  const identityKeys = [record?.keys[0] ?? printedKey];
   return {
     displayName,
-    catalogId: getCatalogId(printedKey),
+    catalogId: record?.catalogId,
     printedKey,
-    keys: resolvedKey === printedKey ? [printedKey] : [resolvedKey, printedKey],
-    identityKeys: [resolvedKey],
-    unknownNames: isCatalogKey(printedKey) ? [] : [displayName.replace(CONCENTRATION, '')],
+    keys: identityKeys[0] === printedKey ? identityKeys : [identityKeys[0], printedKey],
+    identityKeys,
+    unknownNames: record ? NONE : [text],
+    partialKeys: NONE,
   };
 }
 
+/** `Parfum (Fragrance)` gives Fragrance; `Butyrospermum Parkii (Shea) Butter` gives Shea Butter. */
+function collectBracketKeys(name: string, keys: string[], partialKeys: string[]): void {
+  listAnnotations(name).forEach(({ content, suffix }) => {
+    for (const synonym of splitAtCommas(content).flatMap(splitSynonyms)) {
+      const plainSynonym = removeAnnotations(synonym);
+      if (!hasNameCharacter(plainSynonym)) continue;
+      keys.push(toLookupKey(plainSynonym + suffix));
+      if (suffix) partialKeys.push(toLookupKey(plainSynonym));
+      if (suffix.includes(' ')) partialKeys.push(toLookupKey(plainSynonym + getLastWord(suffix)));
+      collectBracketKeys(synonym, keys, partialKeys);
+    }
+  });
+}
+
 function parseCompositeName(displayName: string, text: string, printedKey: string): ParsedName {
-  const colourNumbers = Array.from(text.matchAll(COLOUR_INDEX), ([, number]) => number);
-  const synonyms = splitSynonyms(text).map((synonym) => synonym.replace(COLOUR_INDEX, '').trim());
-  const plainNames = synonyms.map(removeAnnotations);
-  const mainNames = plainNames.map((name) => name.replace(QUALIFIER, '')).filter(foldText);
-  const mainKeys = mainNames.map(toLookupKey);
-  const bracketNames = synonyms.flatMap(listBracketNames);
-  const otherNames = plainNames.concat(
-    synonyms,
-    bracketNames.map(removeAnnotations),
-    bracketNames.flatMap(listBracketNames),
-    colourNumbers,
-  );
-  const printedKeys = [printedKey, ...mainKeys, ...listKeys(otherNames)];
+  const printedKeys = [printedKey];
+  const mainKeys: string[] = [];
+  const partialKeys: string[] = [];
+  const unknownNames: string[] = [];
+  splitSynonyms(text).forEach((synonym) => {
+    const name = synonym.replace(COLOUR_INDEX, '');
+    const plainName = removeAnnotations(name);
+    const mainName = plainName.replace(QUALIFIER, '');
+    if (hasNameCharacter(mainName)) {
+      const mainKey = toLookupKey(mainName);
+      mainKeys.push(mainKey);
+      printedKeys.push(mainKey);
+      if (plainName !== mainName) printedKeys.push(toLookupKey(plainName));
+      if (!isCatalogKey(mainKey) && !isCatalogKey(printedKey)) unknownNames.push(mainName);
+    }
+    if (name !== synonym) {
+      for (const [, number] of synonym.matchAll(COLOUR_INDEX))
+        printedKeys.push(toLookupKey(number));
+    }
+    collectBracketKeys(name, printedKeys, partialKeys);
+  });
   const catalogKeys = removeDuplicates(printedKeys.filter(isCatalogKey).map(resolveKey));
   return {
     displayName,
@@ -66,9 +77,8 @@ function parseCompositeName(displayName: string, text: string, printedKey: strin
     printedKey,
     keys: removeDuplicates(catalogKeys.concat(printedKeys)),
     identityKeys: [catalogKeys, mainKeys].find((keys) => keys.length > 0) ?? [printedKey],
-    unknownNames: isCatalogKey(printedKey)
-      ? []
-      : mainNames.filter((_, index) => !isCatalogKey(mainKeys[index])),
+    unknownNames,
+    partialKeys,
   };
 }
 
@@ -79,8 +89,14 @@ export const parseName = memoiseByText((displayName): ParsedName => {
   const isComposite = COMPOSITE_NAME_SIGN.test(text) || text.search(QUALIFIER) !== -1;
   return isComposite && text.length <= MAX_NAME_LENGTH
     ? parseCompositeName(displayName, text, printedKey)
-    : parseSimpleName(displayName, printedKey);
+    : parseSimpleName(displayName, text, printedKey);
 });
+
+/** Reads text without brackets, slashes and concentrations, if it is a catalog ingredient. */
+export function parseCatalogName(displayName: string): ParsedName | undefined {
+  const name = parseSimpleName(displayName, displayName, toLookupKey(displayName));
+  return name.catalogId ? name : undefined;
+}
 
 /** True when any of the names is a catalog ingredient or group. */
 export function isKnownName(name: ParsedName): boolean {

@@ -11,11 +11,11 @@ const COMMA_BEFORE_LOCANT = /,(?= ?\d|N'?-)/g;
 /** The text before and after a comma that belongs to a name or a number. */
 const INNER_COMMA_CONTEXTS = [
   // `1,2-Hexanediol`, `1, 2-Hexanediol`
-  { before: /(?:^|[,;:.•·|@()[\]】>]|成分|성분| -) ?\d$/, after: /^ ?\d(?![\d.%])/ },
+  { before: /(?:^|[,;:.•·|@()[\]】>]|成分|성분| -) ?\d$/, after: /^ ?\d(?![\d.%])|^\d\d-/ },
   // `2-Nitropropane-1,3-Diol`, but not `Tripeptide-1,1,2-Hexanediol` or `Blue 1,3-O-Ethyl…`
-  { before: /\D1$/, after: /^[2-9][- ]?[^,]{0,12}(?:di|glycol|ジ|グリコ|다이|디)/i },
-  // `Toluene-2,5-Diamine`
-  { before: /-[2-8]$/, after: /^[3-9]-(?:di|ジ|다이|디)/i },
+  { before: /\D1$/, after: /^ ?[2-9][- ]?[^,]{0,12}(?:di|glycol|ジ|グリコ|다이|디)/i },
+  // `Toluene-2,5-Diamine`, `Ethyl 3,5,5-Trimethylhexanoate`, but not `Red 7,2,3-Butanediol`
+  { before: /[ -][2-8]$/, after: /^(?:2|[3-9](?:,\d)*)-[a-z]{0,8}(?:di|tri|tetra|ジ|다이|디)/i },
   // `2,5 %`, `1,000,000 ppm`
   { before: /(?:^|[^\d-])\d{1,3}$/, after: /^\d+(?:,\d{3})*(?:\.\d+)? ?(?:%|pp[mb]|mg|iu)/i },
   // `C12,13 Pareth-3`

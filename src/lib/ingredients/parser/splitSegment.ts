@@ -57,6 +57,14 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [TITLE_COLON, ':\n'],
 ];
 
+export const WORD = `[A-Za-z\\d${CJK_RANGES}]+`;
+const WORDS = `${WORD}(?:(?:[ /-]| / )${WORD})*`;
+/** Words with at most one inner bracket. Only a keyword can divide such a segment. */
+const UNPUNCTUATED_NAME = new RegExp(`^${WORDS}(?: ?\\(${WORDS}\\)(?: ?${WORDS})?)?$`);
+/** A part of every word that `REWRITES` acts on. */
+const KEYWORD =
+  /\b(?:cont|enth|f(?:il|ree|ormula)|in(?:gr|ci|ha)|compos|without|sans|ohne|and)|\d ?(?:pp|mg|iu)|分|성분/i;
+
 const EDGE_CHARACTERS = new Set(' .:!?*†‡※°^_"“”「」【】<>/\\-・');
 const ABBREVIATION_AT_END = /denat$/i;
 /** A list number or batch code: `12`, `G2047396`. Five digits are a colour index number. */
@@ -75,6 +83,8 @@ function trimPunctuation(text: string): string {
 
 /** Splits the text between two commas at every other delimiter, and removes headings and claims. */
 export function splitSegment(segment: string): Fragment[] {
+  if (UNPUNCTUATED_NAME.test(segment) && !KEYWORD.test(segment))
+    return [{ text: segment, isNote: false }];
   return REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     segment,

@@ -8,7 +8,7 @@ export const SLASH = /[\\/](?![^()]{0,80}\))/;
 const SYNONYM_SLASH = / \/ |\\/;
 const SINGLE_WORD = /^[a-z\u00c0-\u024f]{4,}$/i;
 /** The last word of `Styrene/Acrylates Copolymer` or `Lactobacillus/Honey Ferment` covers all parts. */
-const SHARED_HEAD = /polym[eè]r|ferment|ポリマ|重合体|発酵|폴리머|발효/i;
+const SHARED_HEAD = /polym[eè]r|ferment|esters|polypeptide|ポリマ|重合体|発酵|폴리머|발효/i;
 /** The second acid of a mixed ester: `Glyceryl Oleate/Citrate`. */
 const ESTER_SUFFIX = /^[a-z]+ate$/i;
 
@@ -24,8 +24,8 @@ export function isCompoundName(parts: readonly string[]): boolean {
 
 /** Splits `Aqua/Water/Eau` into its names and leaves `Caprylic/Capric Triglyceride` whole. */
 export function splitSynonyms(name: string): string[] {
+  if (!SLASH.test(name) || isCatalogKey(toLookupKey(removeAnnotations(name)))) return [name];
   const parts = name.split(SLASH);
-  if (parts.length === 1 || isCatalogKey(toLookupKey(removeAnnotations(name)))) return [name];
   const plainParts = parts.map(removeAnnotations);
   if (isCompoundName(plainParts)) return [name];
   const areSynonyms =

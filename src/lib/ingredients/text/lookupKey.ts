@@ -5,35 +5,55 @@ import { isAscii, normaliseName } from './normaliseName';
  * Spaces, punctuation and symbols except the comma. The long vowel mark is included because labels
  * confuse it with the hyphen in both directions: `PEGー9`, `エタノ-ル`.
  */
-const PUNCTUATION = /[\0-+\--/:-@[-`{-\u00bf\u2000-\u2bff\u3000-\u3004\u3008-\u303f・ー\ufffd]+/g;
-const COMMA = /,/g;
+const PUNCTUATION_RANGES =
+  '\\0-+\\--/:-@[-`{-\\u00bf\\u2000-\\u2bff\\u3000-\\u3004\\u3008-\\u303f・ー\\ufffd';
+const PUNCTUATION = new RegExp(`[${PUNCTUATION_RANGES}]`, 'g');
+const ASCII_PUNCTUATION = /[^a-z\d,]/g;
+const NAME_CHARACTER = new RegExp(`[^,${PUNCTUATION_RANGES}]`);
 const ACCENTED_LETTERS = /[\u00c0-\u024f\u0300-\u036f]+/g;
 const COMBINING_ACCENT = /[\u0300-\u036f]/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
-const SPELLING_VARIANTS: Record<string, string> = { sulph: 'sulf', aluminium: 'aluminum' };
-const SPELLING_VARIANT = new RegExp(Object.keys(SPELLING_VARIANTS).join('|'), 'g');
 /** `Cl 77891` and `C1 77891` from OCR, and the bare numbers of `CI 77491, 77492`. */
 const COLOUR_INDEX_VARIANT = /^(?:c[l1])?(\d{5})$/;
+/** Most Japanese and Korean names are their own key. */
+const NON_KEY_CHARACTER = /[^\u30a1-\u30fa\u4e00-\u9fff\uac00-\ud7a3]/;
+const FOLDABLE_LETTER = /[\u00c0-\u036f\u3041-\u3096]/;
+const MAX_COLOUR_INDEX_LENGTH = 7;
 
 function foldLetters(text: string): string {
-  return cleanText(text)
-    .toLowerCase()
+  const lowerCaseText = cleanText(text).toLowerCase();
+  if (!FOLDABLE_LETTER.test(lowerCaseText)) return lowerCaseText;
+  return lowerCaseText
     .replace(ACCENTED_LETTERS, (letters) => letters.normalize('NFD').replace(COMBINING_ACCENT, ''))
     .replace(HIRAGANA, (kana) =>
       String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
     );
 }
 
+function foldBritishSpelling(text: string): string {
+  if (!text.includes('sulph') && !text.includes('aluminium')) return text;
+  return text.replaceAll('sulph', 'sulf').replaceAll('aluminium', 'aluminum');
+}
+
 /** Reduces text to letters, digits and commas, ignoring case, width, accents and kana type. */
 export function foldText(text: string): string {
-  return (isAscii(text) ? text.toLowerCase() : foldLetters(text))
-    .replace(PUNCTUATION, '')
-    .replace(SPELLING_VARIANT, (variant) => SPELLING_VARIANTS[variant]);
+  const foldedText = isAscii(text)
+    ? text.toLowerCase().replace(ASCII_PUNCTUATION, '')
+    : foldLetters(text).replace(PUNCTUATION, '');
+  return foldBritishSpelling(foldedText);
+}
+
+/** False for text of only spaces, punctuation and symbols. */
+export function hasNameCharacter(text: string): boolean {
+  return NAME_CHARACTER.test(text);
 }
 
 /** The form in which names are compared: `Alcohol Denat.` and `ALCOHOL-DENAT` share one key. */
 export function toLookupKey(name: string): string {
-  const key = foldText(name).replace(COMMA, '').replace(COLOUR_INDEX_VARIANT, 'ci$1');
+  if (!NON_KEY_CHARACTER.test(name)) return name;
+  let key = foldText(name);
+  if (key.includes(',')) key = key.replaceAll(',', '');
+  if (key.length <= MAX_COLOUR_INDEX_LENGTH) key = key.replace(COLOUR_INDEX_VARIANT, 'ci$1');
   return key || normaliseName(name);
 }
