@@ -96,6 +96,7 @@ describe('no match', () => {
   it.each([
     ['a substring of an unknown name', 'Testyl Alcohol', 'Alcohol'],
     ['the second line of a wrapped name', 'Aqua, Benzyl\nAlcohol', 'Ethanol'],
+    ['the text after a soft hyphen at a line end', 'Phenoxy\u00ad\nethanol', 'Ethanol'],
     ['two catalog names one edit apart', 'Ethylparaben', 'Methylparaben'],
     ['names that differ in a digit', 'Testosorbate 21', 'Testosorbate 20'],
     ['a name with an added digit', 'Testosorbate-1', 'Testosorbate'],

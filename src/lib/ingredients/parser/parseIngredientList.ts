@@ -8,9 +8,9 @@ import { parseSegment } from './parseSegment';
 import { splitAtCommas } from './splitAtCommas';
 
 /** `Methylisothia-⏎zolinone`: the hyphen belongs to the line break. */
-const HYPHENATED_WORD = /-(?<=[a-z]-)[ \r]{0,3}\n {0,8}(?=[a-z])/g;
+const HYPHENATED_WORD = /[-\u00ad\u2010\u2011](?<=[a-z].)[ \r]{0,3}\n {0,8}(?=[a-z])/g;
 /** `PEG-⏎100`: the hyphen belongs to the name. */
-const LINE_BREAK_AFTER_HYPHEN = /-(?<=[^\s/+-]-)[ \r]{0,3}\n {0,8}/g;
+const LINE_BREAK_AFTER_HYPHEN = /[-\u00ad\u2010\u2011](?<=[^\s/+-].)[ \r]{0,3}\n {0,8}/g;
 /** `1,⏎2-Hexanediol` */
 const LINE_BREAK_IN_LOCANTS = /,(?<=\b\d,)[ \r]{0,3}\n(?=\d-)/g;
 /** `Linalool*. *From essential oils`: a mark that starts a phrase and follows no comma. */
