@@ -59,7 +59,9 @@ async function readValues(storage: KeyValueStorage, keys: string[]): Promise<(st
   try {
     return (await storage.multiGet(keys)).map(([, value]) => value);
   } catch {
-    return Promise.all(keys.map((key) => storage.getItem(key).catch(() => '')));
+    const values = await Promise.all(keys.map((key) => storage.getItem(key).catch(() => null)));
+    // iOS reports a key as missing once a read of its file has failed.
+    return values.map((value) => value ?? '');
   }
 }
 

@@ -43,6 +43,15 @@ it('loads the other products when the read of one key fails', async () => {
   });
 });
 
+it('counts a key as unreadable when it has no value after a failed batch read', async () => {
+  const { storage, repository, recordKey } = await createLoadedRepository();
+  jest.spyOn(storage, 'multiGet').mockImplementation(async () => {
+    await storage.removeItem(recordKey);
+    throw new Error('Failed to read storage file');
+  });
+  expect((await repository.loadDataset()).unreadableCount).toBe(1);
+});
+
 it('treats a listed key without a value as deleted', async () => {
   const { storage, repository, recordKey } = await createLoadedRepository();
   jest.spyOn(storage, 'getAllKeys').mockResolvedValue([`${recordKey}-removed`]);
