@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createThemedStyles, RADIUS, SHADOW, SIZE, SPACING, useTheme, type ColorName } from '@/theme';
+
+import { AppText } from './AppText';
+import { Gradient } from './Gradient';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onBrand',
+  secondary: 'accent',
+  text: 'accent',
+  destructive: 'onAlert',
+} satisfies Record<string, ColorName>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconName;
+  isLoading?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  disabled,
+  style,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const labelColor = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled}
+      onPress={isLoading ? undefined : () => onPress()}
+      style={[styles.button, styles[variant], style]}
+    >
+      {variant === 'primary' && <Gradient variant="brand" style={styles.gradient} />}
+      <Row gap="sm" justify="center" style={isLoading && styles.hidden}>
+        {icon && <Icon name={icon} color={labelColor} />}
+        <AppText variant={variant === 'text' ? 'bodyStrong' : 'button'} color={labelColor} align="center">
+          {label}
+        </AppText>
+      </Row>
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minHeight: SIZE.button,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.button,
+  },
+  primary: { boxShadow: SHADOW.button },
+  secondary: { backgroundColor: colors.surfaceMuted },
+  text: { minHeight: SIZE.touchTarget },
+  destructive: { backgroundColor: colors.alert },
+  gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS.button },
+  hidden: { opacity: 0 },
+}));

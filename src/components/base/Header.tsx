@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, FIXED_SHAPE_FONT_SCALE, SPACING } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+
+interface TabHeaderProps {
+  /** A string, or a control that contains a `TabTitle`. */
+  title: ReactNode;
+  subtitle: string;
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function TabTitle({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" variant="title" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+      {children}
+    </AppText>
+  );
+}
+
+export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.panel, { paddingTop: insets.top + SPACING.md }]}>
+      <Row gap="sm">
+        <Column fill>
+          {typeof title === 'string' ? <TabTitle>{title}</TabTitle> : title}
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </Column>
+        {actions}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+interface StackHeaderProps {
+  title?: string;
+  actions?: ReactNode;
+  /** Shows a close button in place of the back button. */
+  isModal?: boolean;
+}
+
+export function StackHeader({ title, actions, isModal }: StackHeaderProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  return (
+    <Row style={[styles.bar, { paddingTop: insets.top + SPACING.xs }]}>
+      <IconButton
+        icon={isModal ? 'close' : 'chevron-back'}
+        label={isModal ? t('common.close') : t('common.back')}
+        onPress={navigation.goBack}
+      />
+      <Column fill>
+        {title !== undefined && (
+          <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+            {title}
+          </AppText>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+/** Continues the header's white area at the top of a page of cards, and scrolls with the page. */
+export function HeaderPanel({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.panel, styles.inPage]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: 14,
+    backgroundColor: colors.surface,
+  },
+  inPage: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg, marginBottom: SPACING.xs },
+  bar: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs, backgroundColor: colors.surface },
+}));
