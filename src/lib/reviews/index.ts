@@ -1,3 +1,4 @@
 export * from './ranking';
 export * from './reactions';
 export * from './score';
+export * from './scoreBand';

@@ -41,3 +41,7 @@ export function findLatestReview(reviews: Review[]): Review | null {
   if (reviews.length === 0) return null;
   return reviews.reduce((latest, review) => (compareReviews(review, latest) > 0 ? review : latest));
 }
+
+export function formatAverageLevel(level: number): string {
+  return (Math.round(level * 10) / 10).toFixed(1);
+}
