@@ -12,3 +12,6 @@ export interface Plan {
   /** Formatted by the store in the user's currency. */
   displayPrice: string;
 }
+
+export const PREMIUM_FEATURES = ['products', 'photos', 'aiSearch', 'skinTendency'] as const;
+export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];

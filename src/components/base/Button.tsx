@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { createThemedStyles, RADIUS, SHADOW, SIZE, SPACING, useTheme, type ColorName } from '@/theme';
+import { createThemedStyles, FIXED_SHAPE_FONT_SCALE, RADIUS, SHADOW, SIZE, SPACING, useTheme, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
 const LABEL_COLORS = {
@@ -23,7 +23,6 @@ interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -33,7 +32,6 @@ export function Button({
   icon,
   isLoading = false,
   disabled,
-  style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -44,7 +42,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled}
       onPress={isLoading ? undefined : () => onPress()}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant]]}
     >
       {variant === 'primary' && <Gradient variant="brand" style={styles.gradient} />}
       <Row gap="sm" justify="center" style={isLoading && styles.hidden}>
@@ -58,6 +56,13 @@ export function Button({
       )}
     </Touchable>
   );
+}
+
+/** Buttons of equal width, side by side or, with enlarged text, stacked. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > FIXED_SHAPE_FONT_SCALE;
+  if (isStacked) return <Column gap="sm">{children}</Column>;
+  return (<Row gap="md">{Children.map(children, (child) => (<Column fill>{child}</Column>))}</Row>);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -41,7 +41,7 @@ export function ListRow({
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={4}>
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING, TONES, useTheme, type Tone } from '@/theme';
@@ -28,7 +28,12 @@ export function Tag({ label, tone = 'plain', icon, isLarge = false }: TagProps):
   );
 }
 
+export function TagGroup({ children }: { children: ReactNode }): ReactElement {
+  return (<Row wrap style={styles.group}>{children}</Row>);
+}
+
 const styles = StyleSheet.create({
+  group: { gap: 6 },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: 9,

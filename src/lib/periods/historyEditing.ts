@@ -65,3 +65,11 @@ export function removePeriod(periods: Period[], index: number): Period[] {
   const remainingPeriods = periods.filter((_, periodIndex) => periodIndex !== index);
   return updatePeriod(remainingPeriods, remainingPeriods.length - 1, { endDate: null });
 }
+
+/** Turns the shared boundary after `index` into two consecutive days that move independently. */
+export function separateBoundary(periods: Period[], index: number): Period[] {
+  const boundaryDate = periods[index + 1].startDate;
+  return periods[index].startDate < boundaryDate
+    ? updatePeriod(periods, index, { endDate: addDaysToDate(boundaryDate, -1) })
+    : updatePeriod(periods, index + 1, { startDate: addDaysToDate(boundaryDate, 1) });
+}

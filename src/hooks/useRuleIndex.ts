@@ -1,0 +1,11 @@
+import { buildRuleIndex, type RuleIndex } from '@/lib/ingredients';
+import { memoiseByReference } from '@/lib/memoise';
+
+import { useRuleStore } from './useStores';
+
+// Match results are cached per index, so every screen shares one.
+const getRuleIndex = memoiseByReference(buildRuleIndex);
+
+export function useRuleIndex(): RuleIndex {
+  return getRuleIndex(useRuleStore((state) => state.rules));
+}
