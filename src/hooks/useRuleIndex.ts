@@ -9,3 +9,7 @@ const getRuleIndex = memoiseByReference(buildRuleIndex);
 export function useRuleIndex(): RuleIndex {
   return getRuleIndex(useRuleStore((state) => state.rules));
 }
+
+export function useHasWatchRules(): boolean {
+  return useRuleStore((state) => state.rules.some((rule) => rule.kind === 'watch'));
+}

@@ -14,6 +14,7 @@ const LABEL_COLORS = {
   secondary: 'accent',
   text: 'accent',
   destructive: 'onAlert',
+  destructiveText: 'danger',
 } satisfies Record<string, ColorName>;
 
 interface ButtonProps {
@@ -77,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surfaceMuted },
   text: { minHeight: SIZE.touchTarget },
   destructive: { backgroundColor: colors.alert },
+  destructiveText: { minHeight: SIZE.touchTarget },
   gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS.button },
   hidden: { opacity: 0 },
 }));

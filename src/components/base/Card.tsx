@@ -6,10 +6,22 @@ import { createThemedStyles, RADIUS, SHADOW, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Divider, Row } from './Layout';
 
-interface CardProps {
-  title?: string;
-  /** Shown at the end of the title row. */
+interface CardHeadingProps {
+  title: string;
+  /** A caption or a control at the end of the title row. */
   accessory?: ReactNode;
+}
+
+export function CardHeading({ title, accessory }: CardHeadingProps): ReactElement {
+  return (
+    <Row gap="sm" justify="space-between">
+      <AppText role="heading" variant="cardTitle">{title}</AppText>
+      {typeof accessory === 'string' ? (<AppText variant="caption" color="textSecondary" align="right">{accessory}</AppText>) : accessory}
+    </Row>
+  );
+}
+
+interface CardProps extends Partial<CardHeadingProps> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -18,14 +30,7 @@ export function Card({ title, accessory, style, children }: CardProps): ReactEle
   const styles = useStyles();
   return (
     <View style={[styles.card, style]}>
-      {title !== undefined && (
-        <Row gap="sm" justify="space-between">
-          <AppText role="heading" variant="cardTitle">
-            {title}
-          </AppText>
-          {accessory}
-        </Row>
-      )}
+      {title !== undefined && <CardHeading title={title} accessory={accessory} />}
       {children}
     </View>
   );

@@ -89,6 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 14,
     backgroundColor: colors.surface,
   },
-  inPage: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg, marginBottom: SPACING.xs },
+  inPage: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg, marginBottom: SPACING.xs, paddingTop: SPACING.xs },
   bar: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs, backgroundColor: colors.surface },
 }));

@@ -20,5 +20,5 @@ export function SectionLabel({ isAboveCard, children }: SectionLabelProps): Reac
 }
 
 const styles = StyleSheet.create({
-  aboveCard: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+  aboveCard: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, SPACING, useTheme } from '@/theme';
@@ -9,12 +9,10 @@ import { useFieldBoxStyles } from './Field';
 export interface TextBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
   label: string;
   isInvalid?: boolean;
-  /** Shown inside the box, after the text. */
-  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function TextBox({ label, isInvalid, trailing, ...inputProps }: TextBoxProps): ReactElement {
+export function TextBox({ label, isInvalid, ...inputProps }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const { colors, isDark } = useTheme();
@@ -32,7 +30,6 @@ export function TextBox({ label, isInvalid, trailing, ...inputProps }: TextBoxPr
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline]}
       />
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -52,5 +49,4 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     outlineWidth: 0,
   },
   multiline: { ...typography.body, minHeight: 112, maxHeight: 222, textAlignVertical: 'top' },
-  trailing: { marginLeft: -SPACING.sm, paddingRight: SPACING.sm },
 }));

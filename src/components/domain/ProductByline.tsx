@@ -1,8 +1,13 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/base/AppText';
 import type { Product } from '@/types/records';
+
+export function formatByline({ brand, category }: Product, t: TFunction): string {
+  return [brand, t(`category.${category}`)].filter(Boolean).join(' · ');
+}
 
 interface ProductBylineProps {
   product: Product;
@@ -11,10 +16,9 @@ interface ProductBylineProps {
 
 export function ProductByline({ product, numberOfLines }: ProductBylineProps): ReactElement {
   const { t } = useTranslation();
-  const category = t(`category.${product.category}`);
   return (
     <AppText variant="small" color="textSecondary" numberOfLines={numberOfLines}>
-      {product.brand ? `${product.brand} · ${category}` : category}
+      {formatByline(product, t)}
     </AppText>
   );
 }

@@ -47,3 +47,9 @@ export function countSpanDays(periods: Period[], today: CalendarDate): number | 
   const endDate = status === 'used_up' ? getEarlierDate(startDate, today) : today;
   return Math.max(0, countDaysBetween(firstUseDate, endDate) + 1);
 }
+
+/** Returns the first day of use of the current container: a used-up one does not count. */
+export function findOpeningDate(periods: Period[]): CalendarDate | null {
+  const usedUpIndex = periods.findLastIndex((period) => period.status === 'used_up');
+  return findFirstUseDate(periods.slice(usedUpIndex + 1));
+}

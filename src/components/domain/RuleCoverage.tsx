@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/base/Banner';
+import { listOtherNames, useCatalogText } from '@/hooks/useCatalogText';
+import { describeName } from '@/lib/ingredients';
+
+const COLLAPSED_NAME_COUNT = 10;
+
+/** Says what a rule called `name` matches besides its own spelling. */
+export function RuleCoverage({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation();
+  const { getIngredientName, joinNames } = useCatalogText();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const description = describeName(name);
+  const isGroup = description.type === 'group';
+  const synonyms = description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
+  const names = isGroup ? description.members.map(getIngredientName) : synonyms;
+
+  if (names.length === 0) {
+    return <Banner tone="neutral" icon="information-circle" message={t('rule.spellingOnly')} />;
+  }
+
+  const visibleCount = isExpanded ? names.length : COLLAPSED_NAME_COUNT;
+  return (
+    <Banner
+      tone="accent"
+      icon={isGroup ? 'layers' : 'language'}
+      message={t(isGroup ? 'rule.matchesMembers' : 'rule.alsoMatches', { names: joinNames(names, visibleCount) })}
+      action={names.length > visibleCount ? { label: t('common.showAll'), onPress: () => setIsExpanded(true) } : undefined}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen, useFormExit } from '@/components/base/FormScreen';
+import { FormTextField } from '@/components/base/FormTextField';
+import { useAction } from '@/hooks/useAction';
+import { useRecord } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useStores';
+import type { StackScreenProps } from '@/navigation/routes';
+
+import { CategoryPicker } from './CategoryPicker';
+import { DatesSection } from './DatesSection';
+import { IngredientsSection } from './IngredientsSection';
+import { NameSection } from './NameSection';
+import { buildDefaultValues, buildProductSchema, type ProductFormValues } from './productForm';
+import { useSaveProduct } from './useSaveProduct';
+
+export function ProductEditScreen({ navigation, route }: StackScreenProps<'ProductEdit'>): ReactElement {
+  const { t } = useTranslation();
+  const { productId } = route.params;
+  const record = useRecord(productId);
+  const form = useForm<ProductFormValues>({
+    resolver: yupResolver(buildProductSchema(t)),
+    defaultValues: buildDefaultValues(record, route.params, useToday()),
+  });
+  const { isExiting, exitForm } = useFormExit(form.formState.isDirty);
+  const { isRunning, runAction } = useAction();
+  const saveProduct = useSaveProduct(productId);
+
+  async function submitForm(values: ProductFormValues): Promise<void> {
+    const product = await saveProduct(values);
+    if (!product) return;
+    if (productId) exitForm();
+    else exitForm(() => navigation.replace('ProductDetail', { productId: product.id }));
+  }
+
+  return (
+    <FormScreen
+      layout="form"
+      title={productId ? t('product.editTitle') : t('product.newTitle')}
+      isSaving={isRunning || isExiting}
+      onSave={() => runAction(form.handleSubmit(submitForm))}
+    >
+      <NameSection form={form} savedPhotoUri={record?.product.photoUri ?? null} />
+      <FormTextField control={form.control} name="brand" label={t('product.brand')} autoCapitalize="words" autoCorrect={false} />
+      <Controller
+        control={form.control}
+        name="category"
+        render={({ field }) => <CategoryPicker selectedCategory={field.value} onSelect={field.onChange} />}
+      />
+      <IngredientsSection form={form} />
+      <DatesSection form={form} record={record} />
+    </FormScreen>
+  );
+}
