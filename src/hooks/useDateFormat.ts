@@ -9,7 +9,7 @@ import type { CalendarDate, Timestamp } from '@/types/records';
 import { useToday } from './useStores';
 
 type DateStyle = 'short' | 'medium' | 'long' | 'weekday' | 'weekdayShort';
-type MonthStyle = 'month' | 'year' | 'monthYear';
+type MonthStyle = 'month' | 'year' | 'monthYear' | 'shortMonthYear';
 
 interface DateFormat {
   /** Without a `style`, the year is shown only when it is not the current one. */

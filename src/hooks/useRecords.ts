@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useDeferredValue, useSyncExternalStore } from 'react';
 
 import { selectRecord } from '@/store/productStore';
 import type { ProductRecord } from '@/types/records';
@@ -20,4 +20,9 @@ export function useRecordsWhileFocused(): ProductRecord[] {
   const { products } = useStores();
   const subscribe = useIsFocused() ? products.subscribe : skipSubscription;
   return useSyncExternalStore(subscribe, () => products.getState().records);
+}
+
+/** Null in the first render, so that a screen appears before it parses every label. */
+export function useDeferredRecords(): ProductRecord[] | null {
+  return useDeferredValue<ProductRecord[] | null>(useRecordsWhileFocused(), null);
 }

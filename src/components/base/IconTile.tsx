@@ -9,19 +9,21 @@ import { Icon, type IconName } from './Icon';
 interface IconTileProps {
   icon: IconName;
   tone?: Tone | 'brand';
+  isSmall?: boolean;
 }
 
-export function IconTile({ icon, tone = 'accent' }: IconTileProps): ReactElement {
+export function IconTile({ icon, tone = 'accent', isSmall }: IconTileProps): ReactElement {
   const { colors } = useTheme();
+  const style = [styles.tile, isSmall && styles.small];
   if (tone === 'brand') {
     return (
-      <Gradient variant="brand" style={styles.tile}>
+      <Gradient variant="brand" style={style}>
         <Icon name={icon} size={22} color="onBrand" />
       </Gradient>
     );
   }
   return (
-    <View style={[styles.tile, { backgroundColor: colors[TONES[tone].background] }]}>
+    <View style={[style, { backgroundColor: colors[TONES[tone].background] }]}>
       <Icon name={icon} color={TONES[tone].foreground} />
     </View>
   );
@@ -35,4 +37,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.input,
   },
+  small: { width: 36, height: 36, borderRadius: 12 },
 });

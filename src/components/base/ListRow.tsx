@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends AccessibilityProps {
+export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
