@@ -1,5 +1,4 @@
 import { startFakeAiServer } from './fakeAiServer';
+import { FAKE_AI_PORT } from './ports';
 
-const port = Number(process.env.FAKE_AI_PORT || 3001);
-
-void startFakeAiServer(port).then(() => console.log(`Fake AI server listening on port ${port}`));
+void startFakeAiServer(FAKE_AI_PORT).then(() => console.log(`Fake AI server listening on port ${FAKE_AI_PORT}`));

@@ -1,10 +1,10 @@
 import { buildRuleIndex, type RuleIndex } from '@/lib/ingredients';
-import { memoiseByReference } from '@/lib/memoise';
+import { memoiseByObject } from '@/lib/memoise';
 
 import { useRuleStore } from './useStores';
 
 // Match results are cached per index, so every screen shares one.
-const getRuleIndex = memoiseByReference(buildRuleIndex);
+const getRuleIndex = memoiseByObject(buildRuleIndex);
 
 export function useRuleIndex(): RuleIndex {
   return getRuleIndex(useRuleStore((state) => state.rules));

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { memoiseByReference } from '@/lib/memoise';
+import { memoiseByObject } from '@/lib/memoise';
 import type { Language } from '@/types/settings';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
@@ -31,7 +31,7 @@ export function useTheme(): Theme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const getStyles = memoiseByReference((theme: Theme) => StyleSheet.create(buildStyles(theme)));
+  const getStyles = memoiseByObject((theme: Theme) => StyleSheet.create(buildStyles(theme)));
   return function useStyles(): Styles {
     return getStyles(useTheme());
   };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Figures } from '@/components/base/Figures';
 import { useRecordsWhileFocused } from '@/hooks/useRecords';
 import { useRuleStore } from '@/hooks/useStores';
-import { countDataset, type DatasetCounts } from '@/storage/dataset';
+import { countDataset, type DatasetCounts } from '@/storage/datasetCounts';
 
 export function RecordFigures({ counts }: { counts: DatasetCounts }): ReactElement {
   const { t } = useTranslation();

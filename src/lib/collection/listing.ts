@@ -1,6 +1,6 @@
 import { compareDates } from '@/lib/dates';
 import { foldText, matchesIngredientQuery } from '@/lib/ingredients';
-import { memoiseByReference } from '@/lib/memoise';
+import { memoiseByObject } from '@/lib/memoise';
 import { countUseDays, getCurrentStatus } from '@/lib/periods';
 import { STATUSES, type CalendarDate, type Product, type ProductRecord } from '@/types/records';
 
@@ -16,7 +16,7 @@ const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 /** Sorts a product without a reminder last. */
 const MAX_DATE = '9999-12-31';
 
-const getSearchText = memoiseByReference(({ brand, name }: Product) => foldText(`${brand ?? ''} ${name}`));
+const getSearchText = memoiseByObject(({ brand, name }: Product) => foldText(`${brand ?? ''} ${name}`));
 
 export function filterByStatus(records: ProductRecord[], filter: StatusFilter): ProductRecord[] {
   if (filter === 'all') return records;
@@ -40,7 +40,7 @@ function createComparator(order: SortOrder, today: CalendarDate): RecordComparat
     case 'name':
       return (first, second) => NAME_COLLATOR.compare(first.product.name, second.product.name);
     case 'useDays': {
-      const getUseDays = memoiseByReference((record: ProductRecord) => countUseDays(record.periods, today));
+      const getUseDays = memoiseByObject((record: ProductRecord) => countUseDays(record.periods, today));
       return (first, second) => getUseDays(second) - getUseDays(first);
     }
     case 'reminderDate':

@@ -29,3 +29,5 @@ export { matchesIngredientQuery } from './searchIngredients';
 export { type CatalogSuggestion, suggestCatalogNames } from './suggestCatalogNames';
 export { normaliseName } from './text/normaliseName';
 export type { IngredientEntry, MatchableRule, MatchConfidence, RuleMatch } from './types';
+export { splitAliases } from './splitAliases';
+export { foldText } from './text/lookupKey';

@@ -1,4 +1,4 @@
-import { memoiseByObject, memoiseByText } from './cache';
+import { memoiseByObject, memoiseByText } from '@/lib/memoise';
 import { listCoveredRecords } from './catalogIndex';
 import { getProductEntries, type LabelledProduct } from './productLabels';
 import { foldText, toLookupKey } from './text/lookupKey';

@@ -1,4 +1,4 @@
-import { createLazyValue } from './cache';
+import { createLazyValue } from '@/lib/memoise';
 import { type CatalogItem, listCatalogRecords } from './catalogIndex';
 import { foldText } from './text/lookupKey';
 

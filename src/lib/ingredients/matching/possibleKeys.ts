@@ -1,4 +1,4 @@
-import { memoiseByObject } from '../cache';
+import { memoiseByObject } from '@/lib/memoise';
 import {
   FRAGRANCE_CATALOG_ID,
   isCatalogKey,

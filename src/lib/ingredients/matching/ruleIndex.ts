@@ -1,4 +1,4 @@
-import { createLazyValue, memoiseByObject } from '../cache';
+import { createLazyValue, memoiseByObject } from '@/lib/memoise';
 import { findCatalogRecord, isCatalogKey, listCoveredRecords, resolveKey } from '../catalogIndex';
 import { appendToKey, concatLists, NONE, removeDuplicates } from '../collections';
 import { listNormalisedKeys } from '../normalisedFields';

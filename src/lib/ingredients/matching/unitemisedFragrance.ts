@@ -1,4 +1,4 @@
-import { createLazyValue, memoiseByObject } from '../cache';
+import { createLazyValue, memoiseByObject } from '@/lib/memoise';
 import type { CatalogIngredient, GroupId } from '../catalog/types';
 import { findCatalogRecord, FRAGRANCE_CATALOG_ID, getCatalogIngredient } from '../catalogIndex';
 import { listRuleKeys } from '../ruleNames';

@@ -1,4 +1,4 @@
-import { memoiseByText } from '../cache';
+import { memoiseByText } from '@/lib/memoise';
 import { cleanText } from '../text/cleanText';
 import { normaliseName } from '../text/normaliseName';
 import type { IngredientEntry } from '../types';

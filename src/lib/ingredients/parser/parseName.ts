@@ -1,4 +1,4 @@
-import { memoiseByText } from '../cache';
+import { memoiseByText } from '@/lib/memoise';
 import { findCatalogRecord, getCatalogId, isCatalogKey, resolveKey } from '../catalogIndex';
 import { NONE, removeDuplicates } from '../collections';
 import { hasNameCharacter, toLookupKey } from '../text/lookupKey';

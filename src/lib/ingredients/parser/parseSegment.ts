@@ -1,4 +1,4 @@
-import { memoiseByText } from '../cache';
+import { memoiseByText } from '@/lib/memoise';
 import { NONE } from '../collections';
 import { hasNameCharacter } from '../text/lookupKey';
 import type { ParsedName } from '../types';
