@@ -26,7 +26,12 @@ export function DevPanel({ options, onChange }: DevPanelProps): ReactElement {
 
   if (!isOpen) {
     return (
-      <Pressable role="button" aria-label="Open dev panel" onPress={() => setIsOpen(true)} style={styles.handle}>
+      <Pressable
+        role="button"
+        aria-label="Open dev panel"
+        onPress={() => setIsOpen(true)}
+        style={styles.handle}
+      >
         <View style={styles.grip} />
       </Pressable>
     );
@@ -36,14 +41,24 @@ export function DevPanel({ options, onChange }: DevPanelProps): ReactElement {
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <Row justify="space-between">
         <AppText variant="subtitle">Dev panel</AppText>
-        <IconButton variant="muted" icon="close" label="Close dev panel" onPress={() => setIsOpen(false)} />
+        <IconButton
+          variant="muted"
+          icon="close"
+          label="Close dev panel"
+          onPress={() => setIsOpen(false)}
+        />
       </Row>
       <Note>Each change relaunches the app. A scenario replaces all stored data.</Note>
       {Object.entries(DEV_CHOICES).map(([name, values]) => (
         <Field key={name} label={name}>
           <ChipGroup>
             {values.map((value) => (
-              <Chip key={value} label={value} isSelected={options[name as DevChoiceName] === value} onPress={() => onChange({ [name]: value })} />
+              <Chip
+                key={value}
+                label={value}
+                isSelected={options[name as DevChoiceName] === value}
+                onPress={() => onChange({ [name]: value })}
+              />
             ))}
           </ChipGroup>
         </Field>
@@ -51,7 +66,11 @@ export function DevPanel({ options, onChange }: DevPanelProps): ReactElement {
       <Field label={`today: ${today}`}>
         <ChipGroup>
           {DAY_STEPS.map((dayCount) => (
-            <Chip key={dayCount} label={`${dayCount > 0 ? '+' : ''}${dayCount} d`} onPress={() => onChange({ today: addDaysToDate(today, dayCount) })} />
+            <Chip
+              key={dayCount}
+              label={`${dayCount > 0 ? '+' : ''}${dayCount} d`}
+              onPress={() => onChange({ today: addDaysToDate(today, dayCount) })}
+            />
           ))}
           <Chip label="real date" onPress={() => onChange({ today: undefined })} />
         </ChipGroup>
@@ -62,8 +81,19 @@ export function DevPanel({ options, onChange }: DevPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   // The handle stays inside the page margin, so it covers no control.
-  handle: { position: 'absolute', top: '58%', right: 0, paddingHorizontal: 5, paddingVertical: SPACING.md },
-  grip: { width: 4, height: 40, borderRadius: RADIUS.pill, backgroundColor: LIGHT_COLORS.inputBorder },
+  handle: {
+    position: 'absolute',
+    top: '58%',
+    right: 0,
+    paddingHorizontal: 5,
+    paddingVertical: SPACING.md,
+  },
+  grip: {
+    width: 4,
+    height: 40,
+    borderRadius: RADIUS.pill,
+    backgroundColor: LIGHT_COLORS.inputBorder,
+  },
   panel: { position: 'absolute', inset: 0, backgroundColor: LIGHT_COLORS.surface },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingVertical: 56 },
 });

@@ -3,7 +3,18 @@ import type { CalendarDate } from '@/types/records';
 
 /** The values of each dev option. Its name is also its link parameter: `?scenario=sample`. */
 export const DEV_CHOICES = {
-  scenario: ['empty', 'sample', 'limit', 'longNames', 'generated20', 'generated200', 'generated2000', 'corruptProduct', 'unreadable', 'newerVersion'],
+  scenario: [
+    'empty',
+    'sample',
+    'limit',
+    'longNames',
+    'generated20',
+    'generated200',
+    'generated2000',
+    'corruptProduct',
+    'unreadable',
+    'newerVersion',
+  ],
   plan: ['free', 'premium', 'restorable'],
   billing: ['success', 'failure', 'cancel', 'pending', 'loading', 'unavailable'],
   ai: ['server', 'valid', 'malformed', 'error', 'delayed', 'none'],

@@ -23,10 +23,17 @@ export const IS_BROWSER = Platform.OS === 'web';
 function createDevAiClient(outcome: DevOptions['ai'] = 'server'): AiClient | null {
   if (outcome === 'none') return null;
   const host = IS_BROWSER ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-  return createAiClient(outcome === 'server' ? `http://${host}:${SERVER_PORT}` : `http://${host}:${FAKE_AI_PORT}/${outcome}`);
+  return createAiClient(
+    outcome === 'server'
+      ? `http://${host}:${SERVER_PORT}`
+      : `http://${host}:${FAKE_AI_PORT}/${outcome}`,
+  );
 }
 
-function createBrowserServices({ notifications: promptAnswer = 'grant', scenario }: DevOptions): Partial<Services> {
+function createBrowserServices({
+  notifications: promptAnswer = 'grant',
+  scenario,
+}: DevOptions): Partial<Services> {
   const notifications = createFakeNotifications();
   notifications.promptAnswer = promptAnswer;
   notifications.permission.isGranted = promptAnswer === 'grant';
@@ -68,6 +75,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     services.network = network;
   }
   services.billing = await createDevBilling(services, options);
-  if (options.scenario) await loadScenario(options.scenario, services.storage, toCalendarDate(services.clock.now()));
+  if (options.scenario)
+    await loadScenario(options.scenario, services.storage, toCalendarDate(services.clock.now()));
   return services;
 }

@@ -6,7 +6,12 @@ import { createRepository } from '@/storage/repository';
 import type { CalendarDate } from '@/types/records';
 
 import type { DevOptions } from './devOptions';
-import { buildGeneratedDataset, buildLimitDataset, buildLongNameDataset, buildSampleDataset } from './sampleData/datasets';
+import {
+  buildGeneratedDataset,
+  buildLimitDataset,
+  buildLongNameDataset,
+  buildSampleDataset,
+} from './sampleData/datasets';
 
 type Scenario = NonNullable<DevOptions['scenario']>;
 
@@ -23,7 +28,11 @@ const DATASET_BUILDERS: Record<Scenario, (today: CalendarDate) => Dataset> = {
   newerVersion: buildSampleDataset,
 };
 
-export async function loadScenario(scenario: Scenario, storage: KeyValueStorage, today: CalendarDate): Promise<void> {
+export async function loadScenario(
+  scenario: Scenario,
+  storage: KeyValueStorage,
+  today: CalendarDate,
+): Promise<void> {
   const dataset = DATASET_BUILDERS[scenario](today);
   await createRepository(storage).replaceDataset(dataset);
 
@@ -32,7 +41,9 @@ export async function loadScenario(scenario: Scenario, storage: KeyValueStorage,
     await storage.setItem(POINTER_KEY, JSON.stringify({ formatVersion: FORMAT_VERSION + 1 }));
   }
   if (scenario === 'corruptProduct') {
-    const productKey = (await storage.getAllKeys()).find((key) => key.endsWith(dataset.records[0].product.id));
+    const productKey = (await storage.getAllKeys()).find((key) =>
+      key.endsWith(dataset.records[0].product.id),
+    );
     if (productKey) await storage.setItem(productKey, '{');
   }
 }

@@ -14,7 +14,10 @@ const env = {
   EXPO_NO_TELEMETRY: '1',
 };
 
-const commands = ['tsx dev/startFakeAiServer.ts', 'expo start dev --dev-client --scheme najimi {@}'];
+const commands = [
+  'tsx dev/startFakeAiServer.ts',
+  'expo start dev --dev-client --scheme najimi {@}',
+];
 if (existsSync('server/node_modules')) {
   commands.push('npm run dev --prefix server');
 } else {

@@ -1,4 +1,6 @@
 import { startFakeAiServer } from './fakeAiServer';
 import { FAKE_AI_PORT } from './ports';
 
-void startFakeAiServer(FAKE_AI_PORT).then(() => console.log(`Fake AI server listening on port ${FAKE_AI_PORT}`));
+void startFakeAiServer(FAKE_AI_PORT).then(() =>
+  console.log(`Fake AI server listening on port ${FAKE_AI_PORT}`),
+);

@@ -4,7 +4,13 @@ import { buildLevels } from '@/lib/reviews';
 import { createId } from '@/storage/createId';
 import { EMPTY_DATASET, type Dataset } from '@/storage/dataset';
 import { deriveIngredients, deriveRuleKeys } from '@/storage/derivedFields';
-import type { CalendarDate, IngredientRule, ProductRecord, RuleKind, Timestamp } from '@/types/records';
+import type {
+  CalendarDate,
+  IngredientRule,
+  ProductRecord,
+  RuleKind,
+  Timestamp,
+} from '@/types/records';
 
 import { generateRecords } from './generateRecords';
 import { SAMPLE_PRODUCTS, type SampleProduct } from './products';
@@ -20,14 +26,17 @@ const SAMPLE_RULES: [kind: RuleKind, name: string, note?: string][] = [
 ];
 
 function buildRules(): IngredientRule[] {
-  return SAMPLE_RULES.map(([kind, name, note = '']) => deriveRuleKeys({ id: createId(), kind, name, aliases: [], note }));
+  return SAMPLE_RULES.map(([kind, name, note = '']) =>
+    deriveRuleKeys({ id: createId(), kind, name, aliases: [], note }),
+  );
 }
 
 /** Products are created in reverse order, so that the Collection lists them as they are given. */
 function buildRecord(sample: SampleProduct, index: number, today: CalendarDate): ProductRecord {
   const { statusChanges, reviews, reminderDayOffset, ...fields } = sample;
   const toDate = (dayOffset: number): CalendarDate => addDaysToDate(today, dayOffset);
-  const toTimestamp = (dayOffset: number): Timestamp => toLocalInstant(toDate(dayOffset)).toISOString();
+  const toTimestamp = (dayOffset: number): Timestamp =>
+    toLocalInstant(toDate(dayOffset)).toISOString();
   const productId = createId();
   return {
     product: deriveIngredients({
@@ -68,10 +77,20 @@ export function buildSampleDataset(today: CalendarDate): Dataset {
 
 /** Ten products: the sample, one with a misread label and one without ingredients. */
 export function buildLimitDataset(today: CalendarDate): Dataset {
-  const unreviewed = { brand: 'Aoba', reviews: [], statusChanges: [['wanted', -2]] } satisfies Partial<SampleProduct>;
+  const unreviewed = {
+    brand: 'Aoba',
+    reviews: [],
+    statusChanges: [['wanted', -2]],
+  } satisfies Partial<SampleProduct>;
   return buildDataset(
     [
-      { ...unreviewed, name: 'Rice Milk Lotion', category: 'toner', ingredientsRaw: 'Aqua, Glycerin, Methylisothiazolinon, Citric Acid', reminderDayOffset: 0 },
+      {
+        ...unreviewed,
+        name: 'Rice Milk Lotion',
+        category: 'toner',
+        ingredientsRaw: 'Aqua, Glycerin, Methylisothiazolinon, Citric Acid',
+        reminderDayOffset: 0,
+      },
       { ...unreviewed, name: 'Hand Balm', category: 'other', ingredientsRaw: '' },
       ...SAMPLE_PRODUCTS,
     ],
@@ -89,5 +108,9 @@ export function buildLongNameDataset(today: CalendarDate): Dataset {
 }
 
 export function buildGeneratedDataset(productCount: number, today: CalendarDate): Dataset {
-  return { ...EMPTY_DATASET, records: generateRecords(productCount, { today }), rules: buildRules() };
+  return {
+    ...EMPTY_DATASET,
+    records: generateRecords(productCount, { today }),
+    rules: buildRules(),
+  };
 }

@@ -1,6 +1,11 @@
 import { getProductEntries } from '@/lib/ingredients';
 import { countUseDays } from '@/lib/periods';
-import { buildLevels, calculateAverageLevels, compareReviews, listReviewedProducts } from '@/lib/reviews';
+import {
+  buildLevels,
+  calculateAverageLevels,
+  compareReviews,
+  listReviewedProducts,
+} from '@/lib/reviews';
 import type { CalendarDate, ProductRecord } from '@/types/records';
 
 import type { AnalysisRequest } from './aiClient';
@@ -33,6 +38,11 @@ export function selectAnalysisRecords(records: ProductRecord[]): ProductRecord[]
     .map(({ record }) => record);
 }
 
-export function buildAnalysisRequest(records: ProductRecord[], today: CalendarDate): AnalysisRequest {
-  return { products: selectAnalysisRecords(records).map((record) => summariseProduct(record, today)) };
+export function buildAnalysisRequest(
+  records: ProductRecord[],
+  today: CalendarDate,
+): AnalysisRequest {
+  return {
+    products: selectAnalysisRecords(records).map((record) => summariseProduct(record, today)),
+  };
 }

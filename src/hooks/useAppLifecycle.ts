@@ -11,13 +11,18 @@ export function useAppLifecycle(): boolean {
   const services = useServices();
   const { dataset, network, premium, today } = useStores();
   const [hasLaunched, setHasLaunched] = useState(false);
-  const refreshEntitlement = useCallback(() => void premium.getState().refreshEntitlement(), [premium]);
+  const refreshEntitlement = useCallback(
+    () => void premium.getState().refreshEntitlement(),
+    [premium],
+  );
 
   useEffect(() => {
-    void Promise.all([dataset.getState().loadData(), premium.getState().loadEntitlement()]).then(() => {
-      setHasLaunched(true);
-      refreshEntitlement();
-    });
+    void Promise.all([dataset.getState().loadData(), premium.getState().loadEntitlement()]).then(
+      () => {
+        setHasLaunched(true);
+        refreshEntitlement();
+      },
+    );
   }, [dataset, premium, refreshEntitlement]);
 
   useEffect(() => services.network.subscribe(network.getState().setOffline), [services, network]);

@@ -26,7 +26,9 @@ interface CatalogText {
 export function listOtherNames(ingredient: CatalogIngredient, shownName: string): string[] {
   const { inci, names = [], ja = [], ko = [] } = ingredient;
   const shownKey = normaliseName(shownName);
-  const lists = [[inci, ...names], ja, ko].map((list) => list.filter((name) => normaliseName(name) !== shownKey));
+  const lists = [[inci, ...names], ja, ko].map((list) =>
+    list.filter((name) => normaliseName(name) !== shownKey),
+  );
   return [...lists.flatMap((list) => list.slice(0, 1)), ...lists.flatMap((list) => list.slice(1))];
 }
 
@@ -53,8 +55,10 @@ export function useCatalogText(): CatalogText {
     joinNames,
     summariseRule: ({ name, aliases }) => {
       const description = describeName(name);
-      if (description.type === 'group') return t('rule.groupSize', { count: description.members.length });
-      const catalogNames = description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
+      if (description.type === 'group')
+        return t('rule.groupSize', { count: description.members.length });
+      const catalogNames =
+        description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
       return joinNames([...new Set([...aliases, ...catalogNames])], PREVIEW_NAME_COUNT);
     },
   };

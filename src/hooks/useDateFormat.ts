@@ -28,7 +28,8 @@ export function useDateFormat(): DateFormat {
   }
 
   return {
-    formatDate: (date, style) => applyStyle(date, style ?? (date.startsWith(currentYear) ? 'short' : 'medium')),
+    formatDate: (date, style) =>
+      applyStyle(date, style ?? (date.startsWith(currentYear) ? 'short' : 'medium')),
     formatMonth: (month, style = 'monthYear') => applyStyle(getDateInMonth(month, 1), style),
     formatTimestamp: (timestamp) => applyStyle(toCalendarDate(new Date(timestamp)), 'medium'),
   };

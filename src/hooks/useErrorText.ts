@@ -10,7 +10,10 @@ export function useErrorText(): (error: unknown) => string | null {
   return (error) => {
     if (!(error instanceof DataError)) return null;
     const fieldNames: Partial<Record<string, string>> = t('recordField', { returnObjects: true });
-    const message = t(`error.${error.code}`, { productLimit: FREE_PRODUCT_LIMIT, ruleLimit: MAX_RULE_COUNT });
+    const message = t(`error.${error.code}`, {
+      productLimit: FREE_PRODUCT_LIMIT,
+      ruleLimit: MAX_RULE_COUNT,
+    });
     const location = [error.subject, fieldNames[error.field ?? '']].filter(Boolean).join(' · ');
     return location ? t('error.located', { message, location }) : message;
   };

@@ -16,7 +16,10 @@ export function useReminderSync(): void {
     if (!isReady) return;
     void reminders.getState().reconcileReminders(products.getState().records, reminderTime, {
       channelName: t('reminder.channelName'),
-      formatContent: (productName) => ({ title: productName, body: t('reminder.notificationBody') }),
+      formatContent: (productName) => ({
+        title: productName,
+        body: t('reminder.notificationBody'),
+      }),
     });
   }, [isReady, products, reminders, reminderTime, t]);
 

@@ -34,7 +34,9 @@ export function useReviewText(): ReviewText {
   return {
     describeLevel,
     describeLevels: (levels) =>
-      ASPECTS.map((aspect) => `${t(`aspect.${aspect}`)}: ${describeLevel(levels[aspect])}`).join(t('common.separator')),
+      ASPECTS.map((aspect) => `${t(`aspect.${aspect}`)}: ${describeLevel(levels[aspect])}`).join(
+        t('common.separator'),
+      ),
     describeReaction: (reaction) => listSymptoms(reaction).join(' · '),
     describeDatedReaction: (reaction) =>
       t('reaction.dated', { symptom: listSymptoms(reaction)[0], date: formatDate(reaction.date) }),

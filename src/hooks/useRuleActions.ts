@@ -26,7 +26,10 @@ export function useRuleActions(): RuleActions {
     addRules: (kind, names) =>
       runAction(async () => {
         if (names.some((name) => countCharacters(name) > MAX_RULE_NAME_LENGTH)) {
-          return showToast({ message: t('rule.nameTooLong', { limit: MAX_RULE_NAME_LENGTH }), isError: true });
+          return showToast({
+            message: t('rule.nameTooLong', { limit: MAX_RULE_NAME_LENGTH }),
+            isError: true,
+          });
         }
         for (const name of names) {
           const { rules, saveRule } = ruleStore.getState();

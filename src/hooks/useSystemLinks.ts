@@ -12,6 +12,7 @@ export function useSystemLinks(): SystemLinks {
   const { runAction } = useAction();
   return {
     openSettings: () => runAction(() => systemLinks.openSettings(), t('error.linkFailed')),
-    openSubscriptions: () => runAction(() => systemLinks.openSubscriptions(), t('error.linkFailed')),
+    openSubscriptions: () =>
+      runAction(() => systemLinks.openSubscriptions(), t('error.linkFailed')),
   };
 }

@@ -18,7 +18,10 @@ function isLanguage(code: string | null): code is Language {
 }
 
 /** `systemLanguageCodes` is in the user's order of preference. */
-export function resolveLanguage(setting: LanguageSetting, systemLanguageCodes: (string | null)[]): Language {
+export function resolveLanguage(
+  setting: LanguageSetting,
+  systemLanguageCodes: (string | null)[],
+): Language {
   return setting === 'system' ? (systemLanguageCodes.find(isLanguage) ?? 'en') : setting;
 }
 

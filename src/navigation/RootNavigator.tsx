@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -39,11 +44,17 @@ export function RootNavigator(): ReactElement {
 
   useEffect(() => {
     if (!isNavigationReady || !hasData) return;
-    return notifications.subscribeToTaps((productId) => navigationRef.navigate('ProductDetail', { productId }));
+    return notifications.subscribeToTaps((productId) =>
+      navigationRef.navigate('ProductDetail', { productId }),
+    );
   }, [hasData, isNavigationReady, navigationRef, notifications]);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={isDark ? DarkTheme : DefaultTheme} onReady={() => setIsNavigationReady(true)}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={isDark ? DarkTheme : DefaultTheme}
+      onReady={() => setIsNavigationReady(true)}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
@@ -73,7 +84,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen
               name="Paywall"
               component={PaywallScreen}
-              options={{ animation: isMotionReduced ? 'none' : 'slide_from_bottom', animationDuration: TRANSITION_MS }}
+              options={{
+                animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+                animationDuration: TRANSITION_MS,
+              }}
             />
             <Stack.Screen name="Document" component={DocumentScreen} />
             <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -40,8 +40,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             }}
             style={styles.tab}
           >
-            <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
-            <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE} style={styles.label}>
+            <Icon
+              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size={24}
+              color={color}
+            />
+            <AppText
+              variant="tiny"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+              style={styles.label}
+            >
               {t(`tab.${name}`)}
             </AppText>
           </Touchable>
@@ -58,6 +68,16 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
-  label: { fontFamily: typography.smallStrong.fontFamily, fontWeight: typography.smallStrong.fontWeight },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 52,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm,
+  },
+  label: {
+    fontFamily: typography.smallStrong.fontFamily,
+    fontWeight: typography.smallStrong.fontWeight,
+  },
 }));

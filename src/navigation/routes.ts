@@ -34,7 +34,10 @@ export type StackParamList = {
   StorageError: undefined;
 };
 
-export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Name>;
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

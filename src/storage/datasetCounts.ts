@@ -9,7 +9,10 @@ export interface DatasetCounts {
   photoCount: number;
 }
 
-export function countDataset({ records, rules }: Pick<Dataset, 'records' | 'rules'>): DatasetCounts {
+export function countDataset({
+  records,
+  rules,
+}: Pick<Dataset, 'records' | 'rules'>): DatasetCounts {
   return {
     productCount: records.length,
     reviewCount: countReviews(records),

@@ -15,7 +15,11 @@ type AiMutation<Request, Response> = UseMutationResult<AiResult<Response>, Error
 /** A request that is pending when the screen closes resolves as `cancelled`. */
 function useAiMutation<Request, Response>(
   client: AiClient | null,
-  sendRequest: (client: AiClient, request: Request, signal: AbortSignal) => Promise<AiResult<Response>>,
+  sendRequest: (
+    client: AiClient,
+    request: Request,
+    signal: AbortSignal,
+  ) => Promise<AiResult<Response>>,
 ): AiMutation<Request, Response> {
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -28,13 +32,19 @@ function useAiMutation<Request, Response>(
   });
 }
 
-export function useAutofillMutation(aiClient: AiClient | null): AiMutation<AutofillRequest, AutofillResponse> {
-  return useAiMutation(aiClient, (client, request, signal) => client.requestAutofill(request, signal));
+export function useAutofillMutation(
+  aiClient: AiClient | null,
+): AiMutation<AutofillRequest, AutofillResponse> {
+  return useAiMutation(aiClient, (client, request, signal) =>
+    client.requestAutofill(request, signal),
+  );
 }
 
 export function useAnalysisMutation(
   aiClient: AiClient | null,
   language: string,
 ): AiMutation<AnalysisRequest, AnalysisResponse> {
-  return useAiMutation(aiClient, (client, request, signal) => client.requestAnalysis(request, language, signal));
+  return useAiMutation(aiClient, (client, request, signal) =>
+    client.requestAnalysis(request, language, signal),
+  );
 }

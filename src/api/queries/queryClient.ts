@@ -4,5 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 const REQUEST_OPTIONS = { retry: false, networkMode: 'always', gcTime: 0 } as const;
 
 export function createQueryClient(): QueryClient {
-  return new QueryClient({ defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS } });
+  return new QueryClient({
+    defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS },
+  });
 }

@@ -23,7 +23,11 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1 },
+        style,
+      ]}
     />
   );
 }

@@ -21,20 +21,33 @@ interface BannerProps {
   action?: LabelledAction;
 }
 
-export function Banner({ message, tone, icon = 'alert-circle', action }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  tone,
+  icon = 'alert-circle',
+  action,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   const isError = tone === 'danger';
   useAnnouncement(isError ? message : null);
   return (
-    <Row gap="sm" align="flex-start" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <Row
+      gap="sm"
+      align="flex-start"
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} size={18} color={foreground} />
       <Column fill align="flex-start">
         <AppText role={isError ? 'alert' : undefined} variant="caption" color={foreground}>
           {message}
         </AppText>
         {action && (
-          <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
             <AppText variant="bodyStrong" color={foreground}>
               {action.label}
             </AppText>

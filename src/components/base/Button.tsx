@@ -1,7 +1,16 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { createThemedStyles, FIXED_SHAPE_FONT_SCALE, RADIUS, SHADOW, SIZE, SPACING, useTheme, type ColorName } from '@/theme';
+import {
+  createThemedStyles,
+  FIXED_SHAPE_FONT_SCALE,
+  RADIUS,
+  SHADOW,
+  SIZE,
+  SPACING,
+  useTheme,
+  type ColorName,
+} from '@/theme';
 
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -48,7 +57,11 @@ export function Button({
       {variant === 'primary' && <Gradient variant="brand" style={styles.gradient} />}
       <Row gap="sm" justify="center" style={isLoading && styles.hidden}>
         {icon && <Icon name={icon} color={labelColor} />}
-        <AppText variant={variant === 'text' ? 'bodyStrong' : 'button'} color={labelColor} align="center">
+        <AppText
+          variant={variant === 'text' ? 'bodyStrong' : 'button'}
+          color={labelColor}
+          align="center"
+        >
           {label}
         </AppText>
       </Row>
@@ -63,7 +76,13 @@ export function Button({
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   const isStacked = useWindowDimensions().fontScale > FIXED_SHAPE_FONT_SCALE;
   if (isStacked) return <Column gap="sm">{children}</Column>;
-  return (<Row gap="md">{Children.map(children, (child) => (<Column fill>{child}</Column>))}</Row>);
+  return (
+    <Row gap="md">
+      {Children.map(children, (child) => (
+        <Column fill>{child}</Column>
+      ))}
+    </Row>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -15,8 +15,16 @@ interface CardHeadingProps {
 export function CardHeading({ title, accessory }: CardHeadingProps): ReactElement {
   return (
     <Row gap="sm" justify="space-between">
-      <AppText role="heading" variant="cardTitle">{title}</AppText>
-      {typeof accessory === 'string' ? (<AppText variant="caption" color="textSecondary" align="right">{accessory}</AppText>) : accessory}
+      <AppText role="heading" variant="cardTitle">
+        {title}
+      </AppText>
+      {typeof accessory === 'string' ? (
+        <AppText variant="caption" color="textSecondary" align="right">
+          {accessory}
+        </AppText>
+      ) : (
+        accessory
+      )}
     </Row>
   );
 }
@@ -46,7 +54,9 @@ interface CardRowProps {
 export function CardRow({ index, rowCount, children }: CardRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, index === 0 && styles.firstRow, index === rowCount - 1 && styles.lastRow]}>
+    <View
+      style={[styles.row, index === 0 && styles.firstRow, index === rowCount - 1 && styles.lastRow]}
+    >
       {index > 0 && <Divider />}
       {children}
     </View>

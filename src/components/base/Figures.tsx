@@ -12,7 +12,14 @@ export function Figures({ figures }: FiguresProps): ReactElement {
   return (
     <Row gap="xs" align="flex-start">
       {figures.map(({ label, value }) => (
-        <Column key={label} fill align="center" accessible role="group" aria-label={`${label}: ${value}`}>
+        <Column
+          key={label}
+          fill
+          align="center"
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+        >
           <AppText variant="figure" align="center">
             {value}
           </AppText>

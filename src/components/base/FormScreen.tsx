@@ -17,9 +17,17 @@ interface FormScreenProps {
 }
 
 /** Save is in the header, where the keyboard cannot cover it. */
-export function FormScreen({ title, layout, isSaving, onSave, children }: FormScreenProps): ReactElement {
+export function FormScreen({
+  title,
+  layout,
+  isSaving,
+  onSave,
+  children,
+}: FormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const saveButton = <Button variant="text" label={t('common.save')} isLoading={isSaving} onPress={onSave} />;
+  const saveButton = (
+    <Button variant="text" label={t('common.save')} isLoading={isSaving} onPress={onSave} />
+  );
   return (
     <Screen isPlain={layout === 'form'} header={<StackHeader title={title} actions={saveButton} />}>
       <ScrollPage layout={layout}>{children}</ScrollPage>

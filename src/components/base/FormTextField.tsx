@@ -28,7 +28,11 @@ export function FormTextField<Values extends FieldValues>({
           label={boxProps.label}
           error={fieldState.error?.message}
           accessory={
-            characterLimit ? <CharacterCounter text={field.value} limit={characterLimit} /> : accessory
+            characterLimit ? (
+              <CharacterCounter text={field.value} limit={characterLimit} />
+            ) : (
+              accessory
+            )
           }
         >
           <TextBox

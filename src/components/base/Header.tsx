@@ -66,7 +66,12 @@ export function StackHeader({ title, actions, isModal }: StackHeaderProps): Reac
       />
       <Column fill>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
@@ -89,6 +94,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: 14,
     backgroundColor: colors.surface,
   },
-  inPage: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.lg, marginBottom: SPACING.xs, paddingTop: SPACING.xs },
-  bar: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs, backgroundColor: colors.surface },
+  inPage: {
+    marginHorizontal: -SPACING.lg,
+    marginTop: -SPACING.lg,
+    marginBottom: SPACING.xs,
+    paddingTop: SPACING.xs,
+  },
+  bar: {
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    backgroundColor: colors.surface,
+  },
 }));

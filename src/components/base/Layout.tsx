@@ -15,7 +15,14 @@ interface RowProps extends ColumnProps {
   wrap?: boolean;
 }
 
-export function Column({ gap, align, justify, fill, style, ...viewProps }: ColumnProps): ReactElement {
+export function Column({
+  gap,
+  align,
+  justify,
+  fill,
+  style,
+  ...viewProps
+}: ColumnProps): ReactElement {
   const layout = { gap: gap && SPACING[gap], alignItems: align, justifyContent: justify };
   return <View {...viewProps} style={[layout, fill && styles.fill, style]} />;
 }

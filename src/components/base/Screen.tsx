@@ -33,7 +33,9 @@ export function Screen({ header, footer, isPlain, children }: ScreenProps): Reac
       <View style={styles.content}>{children}</View>
       <ToastOutlet />
       {footer ? (
-        <View style={[styles.footer, !isTab && styles.bar, { paddingBottom: bottomInset + SPACING.md }]}>
+        <View
+          style={[styles.footer, !isTab && styles.bar, { paddingBottom: bottomInset + SPACING.md }]}
+        >
           {footer}
         </View>
       ) : (

@@ -13,7 +13,12 @@ interface SectionLabelProps {
 
 export function SectionLabel({ isAboveCard, children }: SectionLabelProps): ReactElement {
   return (
-    <AppText role="heading" variant="captionStrong" color="textSecondary" style={isAboveCard && styles.aboveCard}>
+    <AppText
+      role="heading"
+      variant="captionStrong"
+      color="textSecondary"
+      style={isAboveCard && styles.aboveCard}
+    >
       {children}
     </AppText>
   );

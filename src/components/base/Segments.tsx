@@ -62,7 +62,12 @@ export function Segments<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexGrow: 0, flexShrink: 0, borderRadius: RADIUS.card, backgroundColor: colors.surfaceMuted },
+  track: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceMuted,
+  },
   content: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   segment: {
     flexGrow: 1,

@@ -19,9 +19,16 @@ export function Tag({ label, tone = 'plain', icon, isLarge = false }: TagProps):
   const { foreground, background } = TONES[tone];
   const textSize = isLarge ? 'caption' : 'small';
   return (
-    <Row gap="xs" style={[styles.tag, isLarge && styles.large, { backgroundColor: colors[background] }]}>
+    <Row
+      gap="xs"
+      style={[styles.tag, isLarge && styles.large, { backgroundColor: colors[background] }]}
+    >
       {icon && <Icon name={icon} size={isLarge ? 14 : 13} color={foreground} />}
-      <AppText variant={tone === 'plain' ? textSize : `${textSize}Strong`} color={foreground} numberOfLines={4}>
+      <AppText
+        variant={tone === 'plain' ? textSize : `${textSize}Strong`}
+        color={foreground}
+        numberOfLines={4}
+      >
         {label}
       </AppText>
     </Row>
@@ -29,7 +36,11 @@ export function Tag({ label, tone = 'plain', icon, isLarge = false }: TagProps):
 }
 
 export function TagGroup({ children }: { children: ReactNode }): ReactElement {
-  return (<Row wrap style={styles.group}>{children}</Row>);
+  return (
+    <Row wrap style={styles.group}>
+      {children}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

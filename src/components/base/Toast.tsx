@@ -39,7 +39,10 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   }
 
   return (
-    <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={[styles.toast, isError && styles.error]}>
+    <Animated.View
+      entering={FadeIn.duration(TRANSITION_MS)}
+      style={[styles.toast, isError && styles.error]}
+    >
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="onToast" />
       <AppText role="alert" color="onToast" style={styles.message}>
         {message}

@@ -43,7 +43,14 @@ export function LevelBars({ levels }: { levels: Levels }): ReactElement {
   const { describeLevels } = useReviewText();
   const isCompact = useIsCompact();
   return (
-    <Row wrap accessible role="img" aria-label={describeLevels(levels)} align="flex-start" style={styles.bars}>
+    <Row
+      wrap
+      accessible
+      role="img"
+      aria-label={describeLevels(levels)}
+      align="flex-start"
+      style={styles.bars}
+    >
       {ASPECTS.map((aspect) => (
         <Column key={aspect} gap="xs" style={isCompact ? styles.threePerRow : styles.sixPerRow}>
           <LevelBar aspect={aspect} level={levels[aspect]} height={6} />

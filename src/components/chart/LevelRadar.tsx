@@ -42,11 +42,18 @@ export function LevelRadar({ levels }: { levels: Levels }): ReactElement {
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <Svg width={CHART_SIZE} height={CHART_SIZE}>
         {GRID_LEVELS.map((level) => (
-          <Polygon key={level} points={buildPolygonPoints(() => level)} fill={colors.background} stroke={colors.divider} />
+          <Polygon
+            key={level}
+            points={buildPolygonPoints(() => level)}
+            fill={colors.background}
+            stroke={colors.divider}
+          />
         ))}
         {ASPECTS.map((aspect) => {
           const { x, y } = getPoint(aspect, OUTER_RADIUS);
-          return <Line key={aspect} x1={CENTER} y1={CENTER} x2={x} y2={y} stroke={colors.divider} />;
+          return (
+            <Line key={aspect} x1={CENTER} y1={CENTER} x2={x} y2={y} stroke={colors.divider} />
+          );
         })}
         <Polygon
           points={buildPolygonPoints((aspect) => levels[aspect])}
@@ -58,13 +65,29 @@ export function LevelRadar({ levels }: { levels: Levels }): ReactElement {
         />
         {ASPECTS.map((aspect) => {
           const { x, y } = getPoint(aspect, getRadius(levels[aspect]));
-          return <Circle key={aspect} cx={x} cy={y} r={5} fill={ASPECT_COLORS[aspect]} stroke={colors.surface} strokeWidth={2} />;
+          return (
+            <Circle
+              key={aspect}
+              cx={x}
+              cy={y}
+              r={5}
+              fill={ASPECT_COLORS[aspect]}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
+          );
         })}
       </Svg>
       {ASPECTS.map((aspect) => {
         const { x, y } = getPoint(aspect, LABEL_RADIUS);
         return (
-          <View key={aspect} style={[styles.label, { left: x - LABEL_SIZE.width / 2, top: y - LABEL_SIZE.height / 2 }]}>
+          <View
+            key={aspect}
+            style={[
+              styles.label,
+              { left: x - LABEL_SIZE.width / 2, top: y - LABEL_SIZE.height / 2 },
+            ]}
+          >
             <AppText variant="small" color="textSecondary" allowFontScaling={false}>
               {t(`aspect.${aspect}`)}
             </AppText>

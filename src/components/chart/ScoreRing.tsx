@@ -27,7 +27,13 @@ export function ScoreRing({ levels, size = 52 }: ScoreRingProps): ReactElement {
   const { colors } = useTheme();
   const score = levels && calculateScore(levels);
   const center = size / 2;
-  const circle = { cx: center, cy: center, r: center - STROKE_WIDTH / 2, strokeWidth: STROKE_WIDTH, fill: 'none' };
+  const circle = {
+    cx: center,
+    cy: center,
+    r: center - STROKE_WIDTH / 2,
+    strokeWidth: STROKE_WIDTH,
+    fill: 'none',
+  };
   const circumference = 2 * Math.PI * circle.r;
   return (
     <View
@@ -47,7 +53,12 @@ export function ScoreRing({ levels, size = 52 }: ScoreRingProps): ReactElement {
           />
         )}
       </Svg>
-      <AppText variant="figure" color={levels ? 'textPrimary' : 'textSecondary'} allowFontScaling={false} style={{ fontSize: size / 3 }}>
+      <AppText
+        variant="figure"
+        color={levels ? 'textPrimary' : 'textSecondary'}
+        allowFontScaling={false}
+        style={{ fontSize: size / 3 }}
+      >
         {score ?? '—'}
       </AppText>
     </View>

@@ -21,14 +21,26 @@ interface SpanProps {
 export function BarShape({ startX, endX, color, testID }: SpanProps): ReactElement {
   const width = endX - startX;
   return (
-    <Rect testID={testID} x={startX} y={BAR_TOP} width={width} height={BAR_HEIGHT} rx={Math.min(width, BAR_HEIGHT) / 2} fill={color} />
+    <Rect
+      testID={testID}
+      x={startX}
+      y={BAR_TOP}
+      width={width}
+      height={BAR_HEIGHT}
+      rx={Math.min(width, BAR_HEIGHT) / 2}
+      fill={color}
+    />
   );
 }
 
 /** Draws 45-degree lines cut to the span. iOS ignores the transform of an SVG pattern. */
 export function HatchShape({ startX, endX, color, testID }: SpanProps): ReactElement {
   let path = '';
-  for (let bottomX = startX - BAR_HEIGHT + HATCH_SPACING; bottomX < endX; bottomX += HATCH_SPACING) {
+  for (
+    let bottomX = startX - BAR_HEIGHT + HATCH_SPACING;
+    bottomX < endX;
+    bottomX += HATCH_SPACING
+  ) {
     const fromX = Math.max(bottomX, startX);
     const toX = Math.min(bottomX + BAR_HEIGHT, endX);
     path += `M${fromX} ${BAR_BOTTOM - (fromX - bottomX)}L${toX} ${BAR_BOTTOM - (toX - bottomX)}`;
@@ -39,7 +51,12 @@ export function HatchShape({ startX, endX, color, testID }: SpanProps): ReactEle
 export function MarkerShape({ x, isReaction }: { x: number; isReaction: boolean }): ReactElement {
   const { colors } = useTheme();
   return isReaction ? (
-    <Path d={`M${x} ${CENTER_Y - 6}l6 6l-6 6l-6 -6z`} fill={colors.alert} stroke={colors.onAlert} strokeWidth={1.2} />
+    <Path
+      d={`M${x} ${CENTER_Y - 6}l6 6l-6 6l-6 -6z`}
+      fill={colors.alert}
+      stroke={colors.onAlert}
+      strokeWidth={1.2}
+    />
   ) : (
     <Circle cx={x} cy={CENTER_Y} r={4} fill={colors.onAlert} stroke={colors.inputBorder} />
   );

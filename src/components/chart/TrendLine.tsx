@@ -66,8 +66,22 @@ export function TrendLine({ scores }: { scores: number[] }): ReactElement {
         <Path d={curvePath} fill="none" stroke={colors.brandStart} strokeWidth={2.5} />
         {points.map(({ x, y, score }, index) => (
           <Fragment key={index}>
-            <Circle cx={x} cy={y} r={4.5} fill={colors.accent} stroke={colors.surface} strokeWidth={2} />
-            <Text x={x} y={y - 10} textAnchor="middle" fontSize={12} fontFamily={typography.figure.fontFamily} fill={colors.textSecondary}>
+            <Circle
+              cx={x}
+              cy={y}
+              r={4.5}
+              fill={colors.accent}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
+            <Text
+              x={x}
+              y={y - 10}
+              textAnchor="middle"
+              fontSize={12}
+              fontFamily={typography.figure.fontFamily}
+              fill={colors.textSecondary}
+            >
               {score}
             </Text>
           </Fragment>

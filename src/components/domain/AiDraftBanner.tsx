@@ -6,6 +6,11 @@ import { Banner } from '@/components/base/Banner';
 export function AiDraftBanner({ onConfirm }: { onConfirm: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Banner tone="accent" icon="sparkles" message={t('ai.draftNotice')} action={{ label: t('ai.confirmDraft'), onPress: onConfirm }} />
+    <Banner
+      tone="accent"
+      icon="sparkles"
+      message={t('ai.draftNotice')}
+      action={{ label: t('ai.confirmDraft'), onPress: onConfirm }}
+    />
   );
 }

@@ -13,5 +13,10 @@ export function CollectionButton(): ReactElement {
   const addProduct = useAddProduct();
   const hasProducts = useProductStore((state) => state.records.length > 0);
   if (!hasProducts) return <Button icon="add" label={t('collection.add')} onPress={addProduct} />;
-  return <Button label={t('collection.choose')} onPress={() => navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true })} />;
+  return (
+    <Button
+      label={t('collection.choose')}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Collection' }, { pop: true })}
+    />
+  );
 }

@@ -12,7 +12,10 @@ export function EmptyWatchListBanner(): ReactElement {
       tone="accent"
       icon="flask-outline"
       message={t('label.emptyWatchList')}
-      action={{ label: t('rule.add'), onPress: () => navigation.navigate('RuleEdit', { kind: 'watch' }) }}
+      action={{
+        label: t('rule.add'),
+        onPress: () => navigation.navigate('RuleEdit', { kind: 'watch' }),
+      }}
     />
   );
 }

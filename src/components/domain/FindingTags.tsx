@@ -12,11 +12,21 @@ export function FindingTags({ findings }: { findings: LabelFindings }): ReactEle
   const { watchEntryCount, possibleEntryCount, unitemisedFragrance } = findings;
   return (
     <>
-      {watchEntryCount > 0 && <Tag {...MATCH_APPEARANCES.watch} label={t('label.watchCount', { count: watchEntryCount })} />}
-      {possibleEntryCount > 0 && (
-        <Tag {...MATCH_APPEARANCES.possible} label={t('label.possibleCount', { count: possibleEntryCount })} />
+      {watchEntryCount > 0 && (
+        <Tag
+          {...MATCH_APPEARANCES.watch}
+          label={t('label.watchCount', { count: watchEntryCount })}
+        />
       )}
-      {unitemisedFragrance && <Tag {...MATCH_APPEARANCES.possible} label={t('label.fragranceTag')} />}
+      {possibleEntryCount > 0 && (
+        <Tag
+          {...MATCH_APPEARANCES.possible}
+          label={t('label.possibleCount', { count: possibleEntryCount })}
+        />
+      )}
+      {unitemisedFragrance && (
+        <Tag {...MATCH_APPEARANCES.possible} label={t('label.fragranceTag')} />
+      )}
     </>
   );
 }

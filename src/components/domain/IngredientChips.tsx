@@ -28,7 +28,9 @@ export function IngredientChips({
   const { t } = useTranslation();
   const showIngredientSheet = useIngredientSheet();
   const [leadingCount, setLeadingCount] = useState(initialCount);
-  const visibleEntries = entries.filter((entry, index) => index < leadingCount || report.entryMatches[entry.index]);
+  const visibleEntries = entries.filter(
+    (entry, index) => index < leadingCount || report.entryMatches[entry.index],
+  );
   const hiddenCount = entries.length - visibleEntries.length;
   return (
     <ChipGroup>

@@ -39,7 +39,9 @@ export function useIngredientSheet(): (selection: IngredientSelection) => Promis
   const { getEntryName } = useCatalogText();
   const { addRules } = useRuleActions();
   return async (selection) => {
-    const choice = await showSheet<SheetChoice>((close) => <IngredientSheet {...selection} onChoose={close} />);
+    const choice = await showSheet<SheetChoice>((close) => (
+      <IngredientSheet {...selection} onChoose={close} />
+    ));
     if (!choice) return;
     if ('kind' in choice) await addRules(choice.kind, [getEntryName(selection.entry)]);
     else navigation.dispatch(StackActions.push('ProductDetail', choice));
@@ -50,7 +52,12 @@ interface IngredientSheetProps extends IngredientSelection {
   onChoose: (choice: SheetChoice) => void;
 }
 
-function IngredientSheet({ entry, match, productId, onChoose }: IngredientSheetProps): ReactElement {
+function IngredientSheet({
+  entry,
+  match,
+  productId,
+  onChoose,
+}: IngredientSheetProps): ReactElement {
   const { t } = useTranslation();
   const { getEntryName, getGroupName, joinNames } = useCatalogText();
   const records = useProductStore((state) => state.records);
@@ -65,7 +72,10 @@ function IngredientSheet({ entry, match, productId, onChoose }: IngredientSheetP
 
   return (
     <>
-      <SheetHeader title={entry.displayName} subtitle={ingredient ? t(`role.${ingredient.role}`) : t('ingredient.notInCatalog')} />
+      <SheetHeader
+        title={entry.displayName}
+        subtitle={ingredient ? t(`role.${ingredient.role}`) : t('ingredient.notInCatalog')}
+      />
       {match && (
         <Banner
           {...MATCH_APPEARANCES[getMatchKind(match)]}
@@ -83,7 +93,12 @@ function IngredientSheet({ entry, match, productId, onChoose }: IngredientSheetP
           <SectionLabel>{t('ingredient.groups')}</SectionLabel>
           <Row wrap gap="sm">
             {ingredient.groups.map((groupId) => (
-              <Tag key={groupId} isLarge icon="layers-outline" label={getGroupName(getCatalogGroup(groupId))} />
+              <Tag
+                key={groupId}
+                isLarge
+                icon="layers-outline"
+                label={getGroupName(getCatalogGroup(groupId))}
+              />
             ))}
           </Row>
         </Column>

@@ -26,7 +26,10 @@ function exceedsLimit(text: string): boolean {
 export function useLiveLabelReport(text: string): LabelReport {
   const ruleIndex = useRuleIndex();
   const deferredText = useDeferredValue(text);
-  return useMemo(() => checkLabel(exceedsLimit(deferredText) ? '' : deferredText, ruleIndex), [deferredText, ruleIndex]);
+  return useMemo(
+    () => checkLabel(exceedsLimit(deferredText) ? '' : deferredText, ruleIndex),
+    [deferredText, ruleIndex],
+  );
 }
 
 interface LabelFieldProps {
@@ -39,7 +42,13 @@ interface LabelFieldProps {
 }
 
 /** The ingredient text of a label, with a Paste button and live counts. */
-export function LabelField({ text, report, onChangeText, onReplace, ref }: LabelFieldProps): ReactElement {
+export function LabelField({
+  text,
+  report,
+  onChangeText,
+  onReplace,
+  ref,
+}: LabelFieldProps): ReactElement {
   const { t } = useTranslation();
   const chooseOption = useOptionSheet();
   const { runAction } = useAction();
@@ -70,7 +79,11 @@ export function LabelField({ text, report, onChangeText, onReplace, ref }: Label
       label={t('label.title')}
       error={isTooLong ? t('form.tooLong', { limit: MAX_INGREDIENTS_LENGTH }) : undefined}
       accessory={
-        <LinkButton icon="clipboard-outline" label={t('label.paste')} onPress={() => runAction(pasteText, t('label.clipboardEmpty'))} />
+        <LinkButton
+          icon="clipboard-outline"
+          label={t('label.paste')}
+          onPress={() => runAction(pasteText, t('label.clipboardEmpty'))}
+        />
       }
     >
       <TextBox
@@ -89,7 +102,10 @@ export function LabelField({ text, report, onChangeText, onReplace, ref }: Label
           <Tag tone="neutral" label={t('label.entryCount', { count: report.entries.length })} />
           <FindingTags findings={report} />
           {report.goodEntryCount > 0 && (
-            <Tag {...MATCH_APPEARANCES.good} label={t('label.goodCount', { count: report.goodEntryCount })} />
+            <Tag
+              {...MATCH_APPEARANCES.good}
+              label={t('label.goodCount', { count: report.goodEntryCount })}
+            />
           )}
         </TagGroup>
       )}

@@ -15,8 +15,10 @@ import { getMatchKind, MATCH_APPEARANCES } from './matchAppearance';
 
 /** The headline of a label check. An uncertain label never reads as clear. */
 export function describeReport(report: LabelReport, t: TFunction): string {
-  if (report.watchEntryCount > 0) return t('label.watchHeadline', { count: report.watchEntryCount });
-  if (report.possibleEntryCount > 0 || report.unitemisedFragrance) return t('label.unclearHeadline');
+  if (report.watchEntryCount > 0)
+    return t('label.watchHeadline', { count: report.watchEntryCount });
+  if (report.possibleEntryCount > 0 || report.unitemisedFragrance)
+    return t('label.unclearHeadline');
   return t('label.noWatchMatch', { count: report.entries.length });
 }
 
@@ -27,9 +29,17 @@ export function MatchList({ report }: { report: LabelReport }): ReactElement {
   return (
     <Column gap="md">
       <MatchSection matches={report.watchMatches} entryCount={entryCount} />
-      <MatchSection title={t('label.possibleSection')} matches={report.possibleMatches} entryCount={entryCount} />
+      <MatchSection
+        title={t('label.possibleSection')}
+        matches={report.possibleMatches}
+        entryCount={entryCount}
+      />
       {report.unitemisedFragrance && <FragranceNotice fragrance={report.unitemisedFragrance} />}
-      <MatchSection title={t('label.goodSection')} matches={report.goodMatches} entryCount={entryCount} />
+      <MatchSection
+        title={t('label.goodSection')}
+        matches={report.goodMatches}
+        entryCount={entryCount}
+      />
     </Column>
   );
 }
@@ -40,13 +50,21 @@ interface MatchSectionProps {
   entryCount: number;
 }
 
-export function MatchSection({ title, matches, entryCount }: MatchSectionProps): ReactElement | null {
+export function MatchSection({
+  title,
+  matches,
+  entryCount,
+}: MatchSectionProps): ReactElement | null {
   if (matches.length === 0) return null;
   return (
     <View>
       {title !== undefined && <SectionLabel>{title}</SectionLabel>}
       {matches.map((match) => (
-        <MatchRow key={`${match.rule.id}:${match.entry.index}`} match={match} entryCount={entryCount} />
+        <MatchRow
+          key={`${match.rule.id}:${match.entry.index}`}
+          match={match}
+          entryCount={entryCount}
+        />
       ))}
     </View>
   );
@@ -57,7 +75,8 @@ function MatchRow({ match, entryCount }: { match: RuleMatch; entryCount: number 
   const { getIngredientName } = useCatalogText();
   const { rule, member, entry } = match;
   const memberName = member && getIngredientName(member);
-  const isSpelledAsNamed = normaliseName(memberName ?? rule.name) === normaliseName(entry.displayName);
+  const isSpelledAsNamed =
+    normaliseName(memberName ?? rule.name) === normaliseName(entry.displayName);
   const details = [
     memberName,
     !isSpelledAsNamed && t('label.listedAs', { name: entry.displayName }),

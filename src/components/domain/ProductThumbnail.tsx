@@ -16,7 +16,12 @@ interface ThumbnailProps {
 
 /** The photo covers the artwork, which therefore shows when the file is missing. */
 export function Thumbnail({ category, size, imageUri }: ThumbnailProps): ReactElement {
-  const frame = { width: size, height: size, borderRadius: size / 4, backgroundColor: CATEGORY_PALETTES[category].tint };
+  const frame = {
+    width: size,
+    height: size,
+    borderRadius: size / 4,
+    backgroundColor: CATEGORY_PALETTES[category].tint,
+  };
   return (
     <View aria-hidden style={[styles.thumbnail, frame]}>
       <CategoryArt category={category} size={size * 0.82} />
@@ -28,7 +33,13 @@ export function Thumbnail({ category, size, imageUri }: ThumbnailProps): ReactEl
   );
 }
 
-export function ProductThumbnail({ product, size }: { product: Product; size: number }): ReactElement {
+export function ProductThumbnail({
+  product,
+  size,
+}: {
+  product: Product;
+  size: number;
+}): ReactElement {
   const { photos } = useServices();
   const imageUri = product.photoUri && photos.resolveUri(product.photoUri);
   return <Thumbnail category={product.category} size={size} imageUri={imageUri} />;

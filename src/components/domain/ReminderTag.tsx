@@ -13,10 +13,18 @@ export function ReminderTag({ reminderDate }: { reminderDate: CalendarDate }): R
   const state = getReminderState(reminderDate, useToday());
   switch (state.kind) {
     case 'overdue':
-      return <Tag tone="alert" icon="alarm" label={t('reminder.overdue', { count: state.dayCount })} />;
+      return (
+        <Tag tone="alert" icon="alarm" label={t('reminder.overdue', { count: state.dayCount })} />
+      );
     case 'dueToday':
       return <Tag tone="warning" icon="alarm" label={t('reminder.dueToday')} />;
     case 'upcoming':
-      return <Tag tone="neutral" icon="alarm-outline" label={t('reminder.upcoming', { date: formatDate(reminderDate) })} />;
+      return (
+        <Tag
+          tone="neutral"
+          icon="alarm-outline"
+          label={t('reminder.upcoming', { date: formatDate(reminderDate) })}
+        />
+      );
   }
 }

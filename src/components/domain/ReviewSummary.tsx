@@ -18,7 +18,9 @@ export function ReviewSummary({ review }: { review: Review }): ReactElement {
       <LevelBars levels={review} />
       {(isReaction(review) || review.scentPreference) && (
         <TagGroup>
-          {isReaction(review) && <Tag tone="danger" icon="alert-circle" label={describeReaction(review)} />}
+          {isReaction(review) && (
+            <Tag tone="danger" icon="alert-circle" label={describeReaction(review)} />
+          )}
           {review.scentPreference && <Tag label={t(`scentSummary.${review.scentPreference}`)} />}
         </TagGroup>
       )}

@@ -14,7 +14,8 @@ export function RuleCoverage({ name }: { name: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const description = describeName(name);
   const isGroup = description.type === 'group';
-  const synonyms = description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
+  const synonyms =
+    description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
   const names = isGroup ? description.members.map(getIngredientName) : synonyms;
 
   if (names.length === 0) {
@@ -26,8 +27,14 @@ export function RuleCoverage({ name }: { name: string }): ReactElement {
     <Banner
       tone="accent"
       icon={isGroup ? 'layers' : 'language'}
-      message={t(isGroup ? 'rule.matchesMembers' : 'rule.alsoMatches', { names: joinNames(names, visibleCount) })}
-      action={names.length > visibleCount ? { label: t('common.showAll'), onPress: () => setIsExpanded(true) } : undefined}
+      message={t(isGroup ? 'rule.matchesMembers' : 'rule.alsoMatches', {
+        names: joinNames(names, visibleCount),
+      })}
+      action={
+        names.length > visibleCount
+          ? { label: t('common.showAll'), onPress: () => setIsExpanded(true) }
+          : undefined
+      }
     />
   );
 }

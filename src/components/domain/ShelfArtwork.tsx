@@ -15,7 +15,10 @@ interface ShelfArtworkProps {
   isSmall?: boolean;
 }
 
-export function ShelfArtwork({ categories = ['toner', 'serum'], isSmall }: ShelfArtworkProps): ReactElement {
+export function ShelfArtwork({
+  categories = ['toner', 'serum'],
+  isSmall,
+}: ShelfArtworkProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   const scale = useIsCompact() || isSmall ? 0.68 : 1;

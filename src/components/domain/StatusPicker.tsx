@@ -12,6 +12,12 @@ interface StatusPickerProps {
 export function StatusPicker({ selectedStatus, onSelect }: StatusPickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Segments label={t('product.status')} values={STATUSES} selectedValue={selectedStatus} getLabel={(status) => t(`status.${status}`)} onSelect={onSelect} />
+    <Segments
+      label={t('product.status')}
+      values={STATUSES}
+      selectedValue={selectedStatus}
+      getLabel={(status) => t(`status.${status}`)}
+      onSelect={onSelect}
+    />
   );
 }

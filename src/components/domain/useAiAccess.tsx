@@ -43,8 +43,18 @@ function ConsentSheet({ onAnswer }: { onAnswer: (hasConsented: boolean) => void 
       <SheetHeader title={t('consent.title')} />
       <Column>
         <AppText color="textSecondary">{t('consent.message')}</AppText>
-        <ListRow isFlush leading={<IconTile icon="sparkles" />} title={t('ai.search')} subtitle={t('consent.searchData')} />
-        <ListRow isFlush leading={<IconTile icon="analytics" />} title={t('tendency.title')} subtitle={t('consent.analysisData')} />
+        <ListRow
+          isFlush
+          leading={<IconTile icon="sparkles" />}
+          title={t('ai.search')}
+          subtitle={t('consent.searchData')}
+        />
+        <ListRow
+          isFlush
+          leading={<IconTile icon="analytics" />}
+          title={t('tendency.title')}
+          subtitle={t('consent.analysisData')}
+        />
         <ListRow
           isFlush
           leading={<IconTile icon="lock-closed" tone="success" />}

@@ -12,7 +12,14 @@ export function usePhotoViewer(): (imageUri: string) => Promise<void> {
   return (imageUri) =>
     showOverlay<void>((close) => (
       <MediaFrame onClose={close}>
-        <Image accessible accessibilityLabel={t('photo.title')} source={{ uri: imageUri }} cachePolicy="memory" contentFit="contain" style={styles.image} />
+        <Image
+          accessible
+          accessibilityLabel={t('photo.title')}
+          source={{ uri: imageUri }}
+          cachePolicy="memory"
+          contentFit="contain"
+          style={styles.image}
+        />
       </MediaFrame>
     ));
 }

@@ -21,7 +21,11 @@ export function LoadingState({ message, progress }: LoadingStateProps): ReactEle
       accessible
       role="progressbar"
       aria-label={message}
-      {...(percent !== undefined && { 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': percent })}
+      {...(percent !== undefined && {
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': percent,
+      })}
       gap="md"
       align="center"
       justify="center"

@@ -16,7 +16,11 @@ export function MissingRecordScreen(): ReactElement {
   return (
     <Screen header={<StackHeader />}>
       <ScrollPage>
-        <StateLayout artwork={<IconArtwork icon="trash-outline" />} title={t('missing.title')} message={t('missing.message')}>
+        <StateLayout
+          artwork={<IconArtwork icon="trash-outline" />}
+          title={t('missing.title')}
+          message={t('missing.message')}
+        >
           <Button label={t('missing.action')} onPress={navigation.goBack} />
         </StateLayout>
       </ScrollPage>

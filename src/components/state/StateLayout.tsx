@@ -46,5 +46,11 @@ export function IconArtwork({ icon }: { icon: IconName }): ReactElement {
 const styles = StyleSheet.create({
   state: { flexGrow: 1, padding: SPACING.lg },
   circle: { padding: 36, borderRadius: RADIUS.pill },
-  tile: { width: 72, height: 72, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
+  tile: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
 });

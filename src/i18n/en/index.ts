@@ -6,4 +6,12 @@ import { premium } from './premium';
 import { products } from './products';
 import { settings } from './settings';
 
-export const en = { ...common, ...products, ...ingredients, ...insights, ...premium, ...settings, ...documents };
+export const en = {
+  ...common,
+  ...products,
+  ...ingredients,
+  ...insights,
+  ...premium,
+  ...settings,
+  ...documents,
+};

@@ -8,4 +8,12 @@ import { premium } from './premium';
 import { products } from './products';
 import { settings } from './settings';
 
-export const ja: Translation<typeof en> = { ...common, ...products, ...ingredients, ...insights, ...premium, ...settings, ...documents };
+export const ja: Translation<typeof en> = {
+  ...common,
+  ...products,
+  ...ingredients,
+  ...insights,
+  ...premium,
+  ...settings,
+  ...documents,
+};

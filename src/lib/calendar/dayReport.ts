@@ -35,19 +35,30 @@ function listUseEvents(periods: Period[]): UseEvent[] {
     const previous: Period | undefined = periods[index - 1];
     const next: Period | undefined = periods[index + 1];
     if (period.status === 'in_use') {
-      if (!isContinuousUse(previous, period)) events.push({ kind: 'started', date: period.startDate });
+      if (!isContinuousUse(previous, period))
+        events.push({ kind: 'started', date: period.startDate });
       if (period.endDate !== null && !isContinuousUse(period, next)) {
-        events.push({ kind: next?.status === 'used_up' ? 'usedUp' : 'stopped', date: period.endDate });
+        events.push({
+          kind: next?.status === 'used_up' ? 'usedUp' : 'stopped',
+          date: period.endDate,
+        });
       }
     } else if (!previous && period.status !== 'wanted') {
       // The product was added after its use, without the date on which that use began.
-      events.push({ kind: period.status === 'used_up' ? 'usedUp' : 'stopped', date: period.startDate });
+      events.push({
+        kind: period.status === 'used_up' ? 'usedUp' : 'stopped',
+        date: period.startDate,
+      });
     }
   });
   return events;
 }
 
-export function buildDayReport(records: ProductRecord[], date: CalendarDate, today: CalendarDate): DayReport {
+export function buildDayReport(
+  records: ProductRecord[],
+  date: CalendarDate,
+  today: CalendarDate,
+): DayReport {
   const firstDate = addDaysToDate(date, -LOOKBACK_DAYS);
   const report: DayReport = { reviews: [], productsInUse: [], changes: [] };
   for (const { product, periods, reviews } of records) {
@@ -55,12 +66,19 @@ export function buildDayReport(records: ProductRecord[], date: CalendarDate, tod
       if (review.date === date) report.reviews.push({ product, review });
     }
     const isInUse = periods.some(
-      (period) => period.status === 'in_use' && period.startDate <= date && date <= clampEndDate(period, today),
+      (period) =>
+        period.status === 'in_use' &&
+        period.startDate <= date &&
+        date <= clampEndDate(period, today),
     );
     if (isInUse) report.productsInUse.push(product);
     for (const event of listUseEvents(periods)) {
       if (event.date < firstDate || event.date > date) continue;
-      report.changes.push({ product, kind: event.kind, elapsedDayCount: countDaysBetween(event.date, date) });
+      report.changes.push({
+        product,
+        kind: event.kind,
+        elapsedDayCount: countDaysBetween(event.date, date),
+      });
     }
   }
   report.changes.sort((first, second) => first.elapsedDayCount - second.elapsedDayCount);

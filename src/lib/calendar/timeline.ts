@@ -36,7 +36,11 @@ export interface TimelineRow {
   useDayCount: number;
 }
 
-function buildSegments(periods: Period[], firstDate: CalendarDate, lastDate: CalendarDate): TimelineSegment[] {
+function buildSegments(
+  periods: Period[],
+  firstDate: CalendarDate,
+  lastDate: CalendarDate,
+): TimelineSegment[] {
   const segments: TimelineSegment[] = [];
   periods.forEach((period, index) => {
     const { status } = period;
@@ -54,7 +58,8 @@ function buildSegments(periods: Period[], firstDate: CalendarDate, lastDate: Cal
       if (next?.status === 'in_use' && next.startDate === endDate) endOffset -= 1;
       if (!next && endOffset === startOffset) endOffset += MIN_OPEN_STOP_DAYS;
     }
-    if (endOffset > startOffset) segments.push({ status, startDate, endDate, startOffset, endOffset });
+    if (endOffset > startOffset)
+      segments.push({ status, startDate, endDate, startOffset, endOffset });
   });
   return segments;
 }
@@ -73,7 +78,11 @@ function buildMarkers(reviews: Review[], month: CalendarMonth): TimelineMarker[]
 }
 
 /** Returns a row for each product used, stopped or reviewed in `month`, the most used first. */
-export function buildTimeline(records: ProductRecord[], month: CalendarMonth, today: CalendarDate): TimelineRow[] {
+export function buildTimeline(
+  records: ProductRecord[],
+  month: CalendarMonth,
+  today: CalendarDate,
+): TimelineRow[] {
   const firstDate = getDateInMonth(month, 1);
   const lastDate = getEarlierDate(getDateInMonth(month, countMonthDays(month)), today);
   const rows: TimelineRow[] = [];

@@ -16,7 +16,9 @@ const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 /** Sorts a product without a reminder last. */
 const MAX_DATE = '9999-12-31';
 
-const getSearchText = memoiseByObject(({ brand, name }: Product) => foldText(`${brand ?? ''} ${name}`));
+const getSearchText = memoiseByObject(({ brand, name }: Product) =>
+  foldText(`${brand ?? ''} ${name}`),
+);
 
 export function filterByStatus(records: ProductRecord[], filter: StatusFilter): ProductRecord[] {
   if (filter === 'all') return records;
@@ -29,7 +31,8 @@ export function searchRecords(records: ProductRecord[], query: string): ProductR
   if (words.length === 0) return records;
   return records.filter(
     ({ product }) =>
-      words.every((word) => getSearchText(product).includes(word)) || matchesIngredientQuery(product, query),
+      words.every((word) => getSearchText(product).includes(word)) ||
+      matchesIngredientQuery(product, query),
   );
 }
 
@@ -40,15 +43,24 @@ function createComparator(order: SortOrder, today: CalendarDate): RecordComparat
     case 'name':
       return (first, second) => NAME_COLLATOR.compare(first.product.name, second.product.name);
     case 'useDays': {
-      const getUseDays = memoiseByObject((record: ProductRecord) => countUseDays(record.periods, today));
+      const getUseDays = memoiseByObject((record: ProductRecord) =>
+        countUseDays(record.periods, today),
+      );
       return (first, second) => getUseDays(second) - getUseDays(first);
     }
     case 'reminderDate':
       return (first, second) =>
-        compareDates(first.product.reminderDate ?? MAX_DATE, second.product.reminderDate ?? MAX_DATE);
+        compareDates(
+          first.product.reminderDate ?? MAX_DATE,
+          second.product.reminderDate ?? MAX_DATE,
+        );
   }
 }
 
-export function sortRecords(records: ProductRecord[], order: SortOrder, today: CalendarDate): ProductRecord[] {
+export function sortRecords(
+  records: ProductRecord[],
+  order: SortOrder,
+  today: CalendarDate,
+): ProductRecord[] {
   return [...records].sort(createComparator(order, today));
 }

@@ -3,7 +3,10 @@ import { classifyOutcome } from '@/lib/reviews';
 import type { CalendarDate, ProductRecord } from '@/types/records';
 
 /** Leaves out products without an outcome and those with an unchecked AI ingredient list. */
-export function findCollectionPatterns(records: ProductRecord[], today: CalendarDate): PatternReport {
+export function findCollectionPatterns(
+  records: ProductRecord[],
+  today: CalendarDate,
+): PatternReport {
   return findPatterns(
     records.flatMap((record) => {
       const { product } = record;

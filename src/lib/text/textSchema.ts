@@ -4,7 +4,11 @@ import { string, type StringSchema } from 'yup';
 import { countCharacters } from '.';
 
 /** A form field of at most `limit` characters. With a `requiredMessage` it must not be blank. */
-export function buildTextSchema(t: TFunction, limit: number, requiredMessage?: string): StringSchema<string> {
+export function buildTextSchema(
+  t: TFunction,
+  limit: number,
+  requiredMessage?: string,
+): StringSchema<string> {
   return string()
     .defined()
     .test('length', (text, context) => {

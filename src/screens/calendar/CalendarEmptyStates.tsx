@@ -13,7 +13,11 @@ export function EmptyCalendar(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollPage>
-      <StateLayout artwork={<IconArtwork icon="calendar" />} title={t('calendar.emptyTitle')} message={t('calendar.emptyMessage')}>
+      <StateLayout
+        artwork={<IconArtwork icon="calendar" />}
+        title={t('calendar.emptyTitle')}
+        message={t('calendar.emptyMessage')}
+      >
         <CollectionButton />
       </StateLayout>
     </ScrollPage>
@@ -37,7 +41,11 @@ export function EmptyMonth({ month, onSelectMonth }: EmptyMonthProps): ReactElem
         title={t('calendar.emptyMonthTitle')}
         message={t('calendar.emptyMonthMessage', { month: formatMonth(month) })}
       >
-        <Button variant="secondary" label={t('calendar.showMonth', { month: formatMonth(suggestedMonth) })} onPress={() => onSelectMonth(suggestedMonth)} />
+        <Button
+          variant="secondary"
+          label={t('calendar.showMonth', { month: formatMonth(suggestedMonth) })}
+          onPress={() => onSelectMonth(suggestedMonth)}
+        />
       </StateLayout>
     </ScrollPage>
   );

@@ -42,24 +42,46 @@ export function CalendarHeader({ month, rows, onSelectMonth }: CalendarHeaderPro
   return (
     <TabHeader
       title={
-        <Touchable aria-label={formatMonth(month)} accessibilityHint={t('date.chooseMonth')} hitSlop={SPACING.sm} onPress={chooseMonth}>
+        <Touchable
+          aria-label={formatMonth(month)}
+          accessibilityHint={t('date.chooseMonth')}
+          hitSlop={SPACING.sm}
+          onPress={chooseMonth}
+        >
           <Row gap="xs">
             <TabTitle>{formatMonth(month, isCompact ? 'shortMonthYear' : 'monthYear')}</TabTitle>
             <Icon name="chevron-down" size={18} color="accent" />
           </Row>
         </Touchable>
       }
-      subtitle={t('calendar.usedCount', { count: rows.filter((row) => row.useDayCount > 0).length })}
+      subtitle={t('calendar.usedCount', {
+        count: rows.filter((row) => row.useDayCount > 0).length,
+      })}
       actions={
         <>
-          <IconButton variant="muted" icon="chevron-back" label={t('date.previousMonth')} onPress={() => onSelectMonth(shiftMonth(month, -1))} />
-          <IconButton variant="muted" icon="chevron-forward" label={t('date.nextMonth')} onPress={() => onSelectMonth(shiftMonth(month, 1))} />
+          <IconButton
+            variant="muted"
+            icon="chevron-back"
+            label={t('date.previousMonth')}
+            onPress={() => onSelectMonth(shiftMonth(month, -1))}
+          />
+          <IconButton
+            variant="muted"
+            icon="chevron-forward"
+            label={t('date.nextMonth')}
+            onPress={() => onSelectMonth(shiftMonth(month, 1))}
+          />
         </>
       }
     >
       {month !== currentMonth && (
         <ChipGroup>
-          <Chip tone="accent" icon="today-outline" label={t('calendar.backToToday')} onPress={() => onSelectMonth(currentMonth)} />
+          <Chip
+            tone="accent"
+            icon="today-outline"
+            label={t('calendar.backToToday')}
+            onPress={() => onSelectMonth(currentMonth)}
+          />
         </ChipGroup>
       )}
     </TabHeader>

@@ -36,11 +36,13 @@ export function CalendarScreen(): ReactElement {
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= MIN_SWIPE_DISTANCE) selectMonth(shiftMonth(month, -Math.sign(translationX)));
+      if (Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
+        selectMonth(shiftMonth(month, -Math.sign(translationX)));
     });
 
   function renderContent(): ReactElement {
-    if (rows.length > 0) return <Timeline rows={rows} selectedDate={selectedDate} onSelectDate={setPinnedDate} />;
+    if (rows.length > 0)
+      return <Timeline rows={rows} selectedDate={selectedDate} onSelectDate={setPinnedDate} />;
     const hasAnyUse = records.some(({ periods }) => findFirstUseDate(periods) !== null);
     return hasAnyUse ? <EmptyMonth month={month} onSelectMonth={selectMonth} /> : <EmptyCalendar />;
   }
@@ -48,7 +50,11 @@ export function CalendarScreen(): ReactElement {
   return (
     <Screen
       header={<CalendarHeader month={month} rows={rows} onSelectMonth={selectMonth} />}
-      footer={rows.length > 0 && <DayCard records={records} date={selectedDate} onSelectDate={setPinnedDate} />}
+      footer={
+        rows.length > 0 && (
+          <DayCard records={records} date={selectedDate} onSelectDate={setPinnedDate} />
+        )
+      }
     >
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.page}>

@@ -34,7 +34,9 @@ export function DayAxis({ scale, selectedDate, onSelectDate }: DayAxisProps): Re
     return { left: (day - 0.5) * dayWidth - MARKER_SIZE / 2 };
   }
 
-  const tickDays = [...TICK_DAYS, dayCount].filter((day) => !isCoveredBy(day, selectedDay) && !isCoveredBy(day, currentDay));
+  const tickDays = [...TICK_DAYS, dayCount].filter(
+    (day) => !isCoveredBy(day, selectedDay) && !isCoveredBy(day, currentDay),
+  );
   return (
     <Row>
       <View aria-hidden style={styles.labels}>

@@ -33,27 +33,42 @@ export function DayCard({ records, date, onSelectDate }: DayCardProps): ReactEle
   const { describeReaction } = useReviewText();
   const isCompact = useIsCompact();
   const today = useToday();
-  const { reviews, productsInUse, changes } = useMemo(() => buildDayReport(records, date, today), [records, date, today]);
+  const { reviews, productsInUse, changes } = useMemo(
+    () => buildDayReport(records, date, today),
+    [records, date, today],
+  );
   const reaction = findWorstReaction(reviews.map(({ review }) => review));
   const nearestChange = changes.at(0);
   const inUseText = t('collection.inUseCount', { count: productsInUse.length });
   return (
     <Gradient variant="soft" style={styles.card}>
-      <IconButton icon="chevron-back" label={t('date.previousDay')} onPress={() => onSelectDate(addDaysToDate(date, -1))} />
+      <IconButton
+        icon="chevron-back"
+        label={t('date.previousDay')}
+        onPress={() => onSelectDate(addDaysToDate(date, -1))}
+      />
       <Touchable onPress={() => navigation.navigate('Day', { date })} style={styles.summary}>
         <AppText variant="captionStrong" color="accent" align="center" numberOfLines={1}>
           {`${formatDate(date, 'weekdayShort')} · ${t('calendar.openDay')}`}
         </AppText>
         <AppText variant="bodyStrong" align="center" numberOfLines={isCompact ? 1 : 2}>
-          {reaction ? describeReaction(reaction) : `${inUseText} · ${t('count.reviews', { count: reviews.length })}`}
+          {reaction
+            ? describeReaction(reaction)
+            : `${inUseText} · ${t('count.reviews', { count: reviews.length })}`}
         </AppText>
         {!isCompact && (
           <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-            {nearestChange ? `${describeChange(nearestChange, t)}: ${nearestChange.product.name}` : t('calendar.noChanges')}
+            {nearestChange
+              ? `${describeChange(nearestChange, t)}: ${nearestChange.product.name}`
+              : t('calendar.noChanges')}
           </AppText>
         )}
       </Touchable>
-      <IconButton icon="chevron-forward" label={t('date.nextDay')} onPress={() => onSelectDate(addDaysToDate(date, 1))} />
+      <IconButton
+        icon="chevron-forward"
+        label={t('date.nextDay')}
+        onPress={() => onSelectDate(addDaysToDate(date, 1))}
+      />
     </Gradient>
   );
 }

@@ -24,7 +24,10 @@ export function DayScreen({ route }: StackScreenProps<'Day'>): ReactElement {
   const { date } = route.params;
   const records = useRecordsWhileFocused();
   const today = useToday();
-  const { reviews, changes, productsInUse } = useMemo(() => buildDayReport(records, date, today), [records, date, today]);
+  const { reviews, changes, productsInUse } = useMemo(
+    () => buildDayReport(records, date, today),
+    [records, date, today],
+  );
 
   const sections = [
     {
@@ -32,7 +35,10 @@ export function DayScreen({ route }: StackScreenProps<'Day'>): ReactElement {
       emptyText: t('calendar.noReviews'),
       rows: reviews.map(({ product, review }) => (
         <View key={review.id}>
-          <ProductRow product={product} subtitle={t('review.score', { score: calculateScore(review) })} />
+          <ProductRow
+            product={product}
+            subtitle={t('review.score', { score: calculateScore(review) })}
+          />
           <View style={styles.review}>
             <ReviewSummary review={review} />
           </View>
@@ -42,7 +48,9 @@ export function DayScreen({ route }: StackScreenProps<'Day'>): ReactElement {
     {
       title: t('calendar.changesTitle', { dayCount: LOOKBACK_DAYS }),
       emptyText: t('calendar.noChanges'),
-      rows: changes.map((change, index) => <ProductRow key={index} product={change.product} subtitle={describeChange(change, t)} />),
+      rows: changes.map((change, index) => (
+        <ProductRow key={index} product={change.product} subtitle={describeChange(change, t)} />
+      )),
     },
     {
       title: t('calendar.inUseTitle'),
@@ -67,4 +75,6 @@ export function DayScreen({ route }: StackScreenProps<'Day'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ review: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  review: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -34,7 +34,9 @@ export function Timeline({ rows, selectedDate, onSelectDate }: TimelineProps): R
 
   return (
     <Card style={styles.card}>
-      {selectedDate !== today && <View style={[styles.selection, { left: selectionLeft, width: scale.dayWidth }]} />}
+      {selectedDate !== today && (
+        <View style={[styles.selection, { left: selectionLeft, width: scale.dayWidth }]} />
+      )}
       <View testID="day-axis" onLayout={handleLayout} style={styles.axis}>
         <DayAxis scale={scale} selectedDate={selectedDate} onSelectDate={onSelectDate} />
       </View>

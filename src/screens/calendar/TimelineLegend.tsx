@@ -42,7 +42,11 @@ interface LegendItemProps {
 function LegendItem({ label, width, children }: LegendItemProps): ReactElement {
   return (
     <Row gap="xs">
-      <Svg width={width * SAMPLE_SCALE} height={TRACK_HEIGHT * SAMPLE_SCALE} viewBox={`0 0 ${width} ${TRACK_HEIGHT}`}>
+      <Svg
+        width={width * SAMPLE_SCALE}
+        height={TRACK_HEIGHT * SAMPLE_SCALE}
+        viewBox={`0 0 ${width} ${TRACK_HEIGHT}`}
+      >
         {children}
       </Svg>
       <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>

@@ -17,7 +17,10 @@ interface TimelineProductRowProps {
   scale: TimelineScale;
 }
 
-export const TimelineProductRow = memo(function TimelineProductRow({ row, scale }: TimelineProductRowProps): ReactElement {
+export const TimelineProductRow = memo(function TimelineProductRow({
+  row,
+  scale,
+}: TimelineProductRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
@@ -30,7 +33,9 @@ export const TimelineProductRow = memo(function TimelineProductRow({ row, scale 
       ({ status, startDate, endDate }) =>
         `${t(`status.${status}`)} ${t('date.range', { start: formatDate(startDate), end: formatDate(endDate) })}`,
     ),
-    ...row.markers.map(({ day, isReaction }) => t(isReaction ? 'calendar.reactionOnDay' : 'calendar.reviewOnDay', { day })),
+    ...row.markers.map(({ day, isReaction }) =>
+      t(isReaction ? 'calendar.reactionOnDay' : 'calendar.reviewOnDay', { day }),
+    ),
   ];
   return (
     <Touchable
@@ -54,4 +59,6 @@ export const TimelineProductRow = memo(function TimelineProductRow({ row, scale 
   );
 });
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

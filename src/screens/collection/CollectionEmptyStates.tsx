@@ -13,9 +13,17 @@ export function EmptyCollection(): ReactElement {
   const navigation = useNavigation();
   const addProduct = useAddProduct();
   return (
-    <StateLayout artwork={<ShelfArtwork />} title={t('collection.emptyTitle')} message={t('collection.emptyMessage')}>
+    <StateLayout
+      artwork={<ShelfArtwork />}
+      title={t('collection.emptyTitle')}
+      message={t('collection.emptyMessage')}
+    >
       <Button icon="add" label={t('collection.addFirst')} onPress={addProduct} />
-      <Button variant="text" label={t('collection.setUpWatchList')} onPress={() => navigation.navigate('Tabs', { screen: 'Ingredients' })} />
+      <Button
+        variant="text"
+        label={t('collection.setUpWatchList')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Ingredients' })}
+      />
     </StateLayout>
   );
 }
@@ -31,7 +39,13 @@ export function NoResults({ filter, query, onShowAll }: NoResultsProps): ReactEl
   const cause = filter === 'all' || query.trim() !== '' ? 'search' : filter;
   return (
     <StateLayout
-      artwork={cause === 'search' ? <IconArtwork icon="search" /> : <ShelfArtwork isSmall categories={['cleanser', 'sunscreen']} />}
+      artwork={
+        cause === 'search' ? (
+          <IconArtwork icon="search" />
+        ) : (
+          <ShelfArtwork isSmall categories={['cleanser', 'sunscreen']} />
+        )
+      }
       title={t(`collection.noResults.${cause}.title`)}
       message={t(`collection.noResults.${cause}.message`)}
     >

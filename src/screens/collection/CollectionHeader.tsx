@@ -8,7 +8,13 @@ import { Segments } from '@/components/base/Segments';
 import { TextBox } from '@/components/base/TextBox';
 import { useAddProduct } from '@/hooks/useAddProduct';
 import { usePremiumStore } from '@/hooks/useStores';
-import { filterByStatus, SORT_ORDERS, STATUS_FILTERS, type SortOrder, type StatusFilter } from '@/lib/collection';
+import {
+  filterByStatus,
+  SORT_ORDERS,
+  STATUS_FILTERS,
+  type SortOrder,
+  type StatusFilter,
+} from '@/lib/collection';
 import { FREE_PRODUCT_LIMIT } from '@/lib/premium';
 import type { ProductRecord } from '@/types/records';
 
@@ -33,10 +39,23 @@ export function CollectionHeader({ records, view, onChange }: CollectionHeaderPr
   const chooseOption = useOptionSheet();
   const isPremium = usePremiumStore((state) => state.isPremium);
   const status = view.filter === 'all' ? undefined : view.filter;
-  const addButton = <IconButton variant="brand" icon="add" label={t('collection.add')} onPress={() => addProduct({ status })} />;
+  const addButton = (
+    <IconButton
+      variant="brand"
+      icon="add"
+      label={t('collection.add')}
+      onPress={() => addProduct({ status })}
+    />
+  );
 
   if (records.length === 0) {
-    return <TabHeader title={t('tab.Collection')} subtitle={t('collection.noAccount')} actions={addButton} />;
+    return (
+      <TabHeader
+        title={t('tab.Collection')}
+        subtitle={t('collection.noAccount')}
+        actions={addButton}
+      />
+    );
   }
 
   async function chooseOrder(): Promise<void> {
@@ -66,7 +85,12 @@ export function CollectionHeader({ records, view, onChange }: CollectionHeaderPr
             label={isSearching ? t('collection.closeSearch') : t('collection.search')}
             onPress={() => onChange({ ...view, query: isSearching ? null : '' })}
           />
-          <IconButton variant="muted" icon="swap-vertical-outline" label={t('collection.sort')} onPress={chooseOrder} />
+          <IconButton
+            variant="muted"
+            icon="swap-vertical-outline"
+            label={t('collection.sort')}
+            onPress={chooseOrder}
+          />
           {addButton}
         </>
       }

@@ -24,7 +24,10 @@ export function CollectionScreen(): ReactElement {
   useScrollToTop(listRef);
 
   const query = useDeferredValue(view.query ?? '');
-  const sortedRecords = useMemo(() => sortRecords(records, view.order, today), [records, view.order, today]);
+  const sortedRecords = useMemo(
+    () => sortRecords(records, view.order, today),
+    [records, view.order, today],
+  );
   const visibleRecords = useMemo(
     () => searchRecords(filterByStatus(sortedRecords, view.filter), query),
     [sortedRecords, view.filter, query],
@@ -40,13 +43,22 @@ export function CollectionScreen(): ReactElement {
         keyExtractor={(record) => record.product.id}
         renderItem={({ item }) => <ProductCard record={item} />}
         ListHeaderComponent={
-          unreadableCount > 0 ? <Banner tone="warning" message={t('collection.unreadable', { count: unreadableCount })} /> : null
+          unreadableCount > 0 ? (
+            <Banner
+              tone="warning"
+              message={t('collection.unreadable', { count: unreadableCount })}
+            />
+          ) : null
         }
         ListEmptyComponent={
           records.length === 0 ? (
             <EmptyCollection />
           ) : (
-            <NoResults filter={view.filter} query={query} onShowAll={() => setView({ ...DEFAULT_VIEW, order: view.order })} />
+            <NoResults
+              filter={view.filter}
+              query={query}
+              onShowAll={() => setView({ ...DEFAULT_VIEW, order: view.order })}
+            />
           )
         }
       />

@@ -20,7 +20,11 @@ import { getProductFindings } from '@/lib/ingredients';
 import { countUseDays, getCurrentStatus } from '@/lib/periods';
 import type { ProductRecord } from '@/types/records';
 
-export const ProductCard = memo(function ProductCard({ record }: { record: ProductRecord }): ReactElement {
+export const ProductCard = memo(function ProductCard({
+  record,
+}: {
+  record: ProductRecord;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();

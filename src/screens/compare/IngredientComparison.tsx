@@ -8,7 +8,12 @@ import { Note } from '@/components/base/Note';
 import { Tag, TagGroup } from '@/components/base/Tag';
 import { IngredientChips } from '@/components/domain/IngredientChips';
 import { useRuleIndex } from '@/hooks/useRuleIndex';
-import { checkProductLabel, compareIngredients, getProductEntries, type IngredientEntry } from '@/lib/ingredients';
+import {
+  checkProductLabel,
+  compareIngredients,
+  getProductEntries,
+  type IngredientEntry,
+} from '@/lib/ingredients';
 import type { Product } from '@/types/records';
 
 const COLLAPSED_ENTRY_COUNT = 8;
@@ -20,7 +25,9 @@ interface IngredientComparisonProps {
 
 export function IngredientComparison({ first, second }: IngredientComparisonProps): ReactElement {
   const { t } = useTranslation();
-  const unlabelledProducts = [first, second].filter((product) => getProductEntries(product).length === 0);
+  const unlabelledProducts = [first, second].filter(
+    (product) => getProductEntries(product).length === 0,
+  );
   if (unlabelledProducts.length > 0) {
     return (
       <Card title={t('label.title')}>
@@ -33,7 +40,10 @@ export function IngredientComparison({ first, second }: IngredientComparisonProp
     );
   }
 
-  const { shared, onlyInFirst, onlyInSecond } = compareIngredients(getProductEntries(first), getProductEntries(second));
+  const { shared, onlyInFirst, onlyInSecond } = compareIngredients(
+    getProductEntries(first),
+    getProductEntries(second),
+  );
   return (
     <Card title={`${t('compare.shared')} · ${shared.length}`}>
       <EntryList product={first} entries={shared} />
@@ -78,6 +88,15 @@ function EntryList({ product, entries }: EntryListProps): ReactElement {
   const { t } = useTranslation();
   const report = checkProductLabel(product, useRuleIndex());
   if (entries.length === 0) return <AppText color="textSecondary">{t('common.none')}</AppText>;
-  const entryMatches = report.entryMatches.map((match) => (match?.confidence === 'exact' ? match : null));
-  return <IngredientChips report={{ ...report, entryMatches }} entries={entries} productId={product.id} initialCount={COLLAPSED_ENTRY_COUNT} />;
+  const entryMatches = report.entryMatches.map((match) =>
+    match?.confidence === 'exact' ? match : null,
+  );
+  return (
+    <IngredientChips
+      report={{ ...report, entryMatches }}
+      entries={entries}
+      productId={product.id}
+      initialCount={COLLAPSED_ENTRY_COUNT}
+    />
+  );
 }

@@ -25,20 +25,41 @@ export function LevelComparison({ firstLevels, secondLevels }: LevelComparisonPr
         const first = formatAverageLevel(firstLevels[aspect]);
         const second = formatAverageLevel(secondLevels[aspect]);
         return (
-          <Row key={aspect} gap="sm" accessible role="img" aria-label={t('compare.levelSummary', { label, first, second })}>
-            <AppText variant="figureSmall" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>{first}</AppText>
+          <Row
+            key={aspect}
+            gap="sm"
+            accessible
+            role="img"
+            aria-label={t('compare.levelSummary', { label, first, second })}
+          >
+            <AppText variant="figureSmall" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+              {first}
+            </AppText>
             <Column fill>
-              <LevelBar isReversed aspect={aspect} level={firstLevels[aspect]} height={BAR_HEIGHT} />
+              <LevelBar
+                isReversed
+                aspect={aspect}
+                level={firstLevels[aspect]}
+                height={BAR_HEIGHT}
+              />
             </Column>
             <Column fill>
-              <AppText variant="small" color="textSecondary" align="center" numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant="small"
+                color="textSecondary"
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {label}
               </AppText>
             </Column>
             <Column fill>
               <LevelBar aspect={aspect} level={secondLevels[aspect]} height={BAR_HEIGHT} />
             </Column>
-            <AppText variant="figureSmall" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>{second}</AppText>
+            <AppText variant="figureSmall" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+              {second}
+            </AppText>
           </Row>
         );
       })}

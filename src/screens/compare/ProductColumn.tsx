@@ -27,7 +27,10 @@ export function ProductColumn({ record, averageLevels }: ProductColumnProps): Re
   const useDayCount = countUseDays(periods, useToday());
   const worstReaction = findWorstReaction(reviews);
   return (
-    <Touchable onPress={() => navigation.navigate('ProductDetail', { productId: product.id })} style={styles.column}>
+    <Touchable
+      onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+      style={styles.column}
+    >
       <ProductThumbnail product={product} size={60} />
       <Column align="center">
         <AppText variant="figureLarge" color="accent">

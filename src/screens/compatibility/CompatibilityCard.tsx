@@ -37,7 +37,10 @@ export const CompatibilityCard = memo(function CompatibilityCard({
   const worstReaction = findWorstReaction(reviews);
   return (
     <Card style={[styles.card, isSelected && styles.selectedCard]}>
-      <Touchable onPress={() => navigation.navigate('ProductDetail', { productId: product.id })} style={styles.content}>
+      <Touchable
+        onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+        style={styles.content}
+      >
         <Row gap="md" style={styles.summary}>
           {!isCompact && <ProductThumbnail product={product} size={46} />}
           <Column fill>
@@ -46,7 +49,8 @@ export const CompatibilityCard = memo(function CompatibilityCard({
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {t('count.reviews', { count: reviews.length })}
-              {latestReview.scentPreference && ` · ${t(`scentSummary.${latestReview.scentPreference}`)}`}
+              {latestReview.scentPreference &&
+                ` · ${t(`scentSummary.${latestReview.scentPreference}`)}`}
             </AppText>
             {worstReaction && (
               <AppText variant="small" color="danger">
@@ -76,5 +80,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedCard: { borderColor: colors.accent },
   content: { gap: SPACING.md, padding: SPACING.md },
   summary: { alignItems: 'flex-start', paddingLeft: 34 },
-  checkbox: { position: 'absolute', top: 0, left: 0, width: SIZE.input, height: 70, justifyContent: 'center', paddingLeft: 10 },
+  checkbox: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: SIZE.input,
+    height: 70,
+    justifyContent: 'center',
+    paddingLeft: 10,
+  },
 }));

@@ -27,12 +27,16 @@ export function CompatibilityScreen(): ReactElement {
   // A third selection replaces the oldest.
   const toggleProduct = useCallback((productId: string) => {
     setToggledIds((ids) =>
-      ids.includes(productId) ? ids.filter((id) => id !== productId) : [...ids, productId].slice(-COMPARED_PRODUCT_COUNT),
+      ids.includes(productId)
+        ? ids.filter((id) => id !== productId)
+        : [...ids, productId].slice(-COMPARED_PRODUCT_COUNT),
     );
   }, []);
 
   // A selected product can since have been deleted or have lost its reviews.
-  const selectedIds = toggledIds.filter((id) => rankedProducts.some(({ record }) => record.product.id === id));
+  const selectedIds = toggledIds.filter((id) =>
+    rankedProducts.some(({ record }) => record.product.id === id),
+  );
   const [firstProductId, secondProductId] = selectedIds;
   const missingCount = COMPARED_PRODUCT_COUNT - selectedIds.length;
   const subtitle = [
@@ -45,7 +49,11 @@ export function CompatibilityScreen(): ReactElement {
       footer={
         rankedProducts.length >= COMPARED_PRODUCT_COUNT && (
           <Button
-            label={missingCount > 0 ? t('compatibility.selectMore', { count: missingCount }) : t('compare.title')}
+            label={
+              missingCount > 0
+                ? t('compatibility.selectMore', { count: missingCount })
+                : t('compare.title')
+            }
             disabled={missingCount > 0}
             onPress={() => navigation.navigate('Compare', { firstProductId, secondProductId })}
           />
@@ -72,7 +80,11 @@ export function CompatibilityScreen(): ReactElement {
           </HeaderPanel>
         }
         ListEmptyComponent={
-          <StateLayout artwork={<IconArtwork icon="heart" />} title={t('compatibility.emptyTitle')} message={t('compatibility.emptyMessage')}>
+          <StateLayout
+            artwork={<IconArtwork icon="heart" />}
+            title={t('compatibility.emptyTitle')}
+            message={t('compatibility.emptyMessage')}
+          >
             <CollectionButton />
           </StateLayout>
         }

@@ -17,7 +17,12 @@ export function InsightLinks(): ReactElement {
   const isPremium = usePremiumStore((state) => state.isPremium);
   return (
     <Row gap="sm" align="stretch">
-      <InsightLink icon="git-compare-outline" title={t('patterns.title')} subtitle={t('patterns.subtitle')} onPress={() => navigation.navigate('Patterns')} />
+      <InsightLink
+        icon="git-compare-outline"
+        title={t('patterns.title')}
+        subtitle={t('patterns.subtitle')}
+        onPress={() => navigation.navigate('Patterns')}
+      />
       <InsightLink
         icon={isPremium ? 'sparkles' : 'lock-closed'}
         title={t('tendency.title')}
@@ -37,7 +42,12 @@ interface InsightLinkProps {
 
 function InsightLink({ icon, title, subtitle, onPress }: InsightLinkProps): ReactElement {
   return (
-    <Touchable aria-label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.link}>
+    <Touchable
+      aria-label={title}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      style={styles.link}
+    >
       <Gradient variant="soft" style={styles.tile}>
         <Row gap="xs">
           <Icon name={icon} size={16} color="accent" />

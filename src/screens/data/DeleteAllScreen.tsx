@@ -38,7 +38,13 @@ export function DeleteAllScreen(): ReactElement {
         <StoredDataCard />
         <Card>
           <Field label={prompt}>
-            <TextBox autoCapitalize="characters" autoCorrect={false} label={prompt} value={typedWord} onChangeText={setTypedWord} />
+            <TextBox
+              autoCapitalize="characters"
+              autoCorrect={false}
+              label={prompt}
+              value={typedWord}
+              onChangeText={setTypedWord}
+            />
           </Field>
           <Button
             variant="destructive"

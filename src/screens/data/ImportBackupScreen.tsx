@@ -26,7 +26,10 @@ export function ImportBackupScreen({ navigation }: StackScreenProps<'ImportBacku
   if (progress !== null) {
     return (
       <Screen header={header}>
-        <LoadingState message={backup ? t('backup.importing') : t('backup.reading')} progress={progress} />
+        <LoadingState
+          message={backup ? t('backup.importing') : t('backup.reading')}
+          progress={progress}
+        />
       </Screen>
     );
   }
@@ -35,7 +38,11 @@ export function ImportBackupScreen({ navigation }: StackScreenProps<'ImportBacku
     return (
       <Screen header={header}>
         <ScrollPage>
-          <StateLayout artwork={<IconArtwork icon="download-outline" />} title={t('backup.introTitle')} message={t('backup.introMessage')}>
+          <StateLayout
+            artwork={<IconArtwork icon="download-outline" />}
+            title={t('backup.introTitle')}
+            message={t('backup.introMessage')}
+          >
             {errorBanner}
             <Button label={t('backup.chooseFile')} onPress={pickBackup} />
           </StateLayout>

@@ -10,11 +10,24 @@ import type { StackScreenProps } from '@/navigation/routes';
 export function StorageErrorScreen({ navigation }: StackScreenProps<'StorageError'>): ReactElement {
   const { t } = useTranslation();
   const { status, loadData } = useDatasetStore((state) => state);
-  if (status === 'loading' || status === 'ready') return <LoadingState message={t('storageError.loading')} />;
+  if (status === 'loading' || status === 'ready')
+    return <LoadingState message={t('storageError.loading')} />;
   return (
-    <ErrorState title={t(`storageError.${status}.title`)} message={t(`storageError.${status}.message`)} onRetry={loadData}>
-      <Button variant="secondary" label={t('backup.import')} onPress={() => navigation.navigate('ImportBackup')} />
-      <Button variant="destructiveText" label={t('deleteAll.title')} onPress={() => navigation.navigate('DeleteAll')} />
+    <ErrorState
+      title={t(`storageError.${status}.title`)}
+      message={t(`storageError.${status}.message`)}
+      onRetry={loadData}
+    >
+      <Button
+        variant="secondary"
+        label={t('backup.import')}
+        onPress={() => navigation.navigate('ImportBackup')}
+      />
+      <Button
+        variant="destructiveText"
+        label={t('deleteAll.title')}
+        onPress={() => navigation.navigate('DeleteAll')}
+      />
     </ErrorState>
   );
 }

@@ -14,7 +14,9 @@ export function StoredDataCard(): ReactElement {
   return (
     <Card title={t('backup.onPhone')}>
       {isReadable && <StoredRecordFigures />}
-      {(!isReadable || hasUnreadableProducts) && <AppText color="textSecondary">{t('backup.unreadableData')}</AppText>}
+      {(!isReadable || hasUnreadableProducts) && (
+        <AppText color="textSecondary">{t('backup.unreadableData')}</AppText>
+      )}
     </Card>
   );
 }

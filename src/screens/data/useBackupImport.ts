@@ -39,7 +39,9 @@ export function useBackupImport(): BackupImport {
     return runAction(() => {
       setProgress(0);
       setErrorMessage(null);
-      return step().catch((error) => setErrorMessage(describeError(error) ?? t('backup.importFailed')));
+      return step().catch((error) =>
+        setErrorMessage(describeError(error) ?? t('backup.importFailed')),
+      );
     });
   }
 

@@ -16,7 +16,9 @@ interface DocumentSection {
 export function DocumentScreen({ route }: StackScreenProps<'Document'>): ReactElement {
   const { t } = useTranslation();
   const { name } = route.params;
-  const sections: Record<string, DocumentSection> = t(`document.${name}.sections`, { returnObjects: true });
+  const sections: Record<string, DocumentSection> = t(`document.${name}.sections`, {
+    returnObjects: true,
+  });
   return (
     <Screen header={<StackHeader title={t(`document.${name}.title`)} />}>
       <ScrollPage>

@@ -26,11 +26,19 @@ export function LicencesScreen(): ReactElement {
   }
 
   const rows = licences.map((item) => (
-    <ListRow key={item.name} title={item.name} value={item.licence} onPress={item.text ? () => showLicence(item) : undefined} />
+    <ListRow
+      key={item.name}
+      title={item.name}
+      value={item.licence}
+      onPress={item.text ? () => showLicence(item) : undefined}
+    />
   ));
   return (
     <Screen header={<StackHeader title={t('settings.licences')} />}>
-      <CardSectionList sections={[{ title: t('settings.libraries'), rows }]} note={t('settings.licencesNote')}>
+      <CardSectionList
+        sections={[{ title: t('settings.libraries'), rows }]}
+        note={t('settings.licencesNote')}
+      >
         <HeaderPanel>
           <AppText variant="caption" color="textSecondary">
             {t('settings.catalogCredit')}

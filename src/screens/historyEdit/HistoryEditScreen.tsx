@@ -37,7 +37,10 @@ function HistoryForm({ record }: { record: ProductRecord }): ReactElement {
   const [periods, setPeriods] = useState<Period[]>(record.periods);
   const { isExiting, exitForm } = useFormExit(periods !== record.periods);
   const { isRunning, runAction } = useAction();
-  const errors = [...findOrderErrors(periods), ...findFutureDateErrors(periods, record.periods, today)];
+  const errors = [
+    ...findOrderErrors(periods),
+    ...findFutureDateErrors(periods, record.periods, today),
+  ];
 
   async function saveHistory(): Promise<void> {
     if (errors.length > 0) return showToast({ message: t('history.invalid'), isError: true });
@@ -47,20 +50,39 @@ function HistoryForm({ record }: { record: ProductRecord }): ReactElement {
   }
 
   return (
-    <FormScreen layout="cards" title={t('history.title')} isSaving={isRunning || isExiting} onSave={() => runAction(saveHistory)}>
-      <Button variant="text" icon="add" label={t('history.addEarlier')} onPress={() => setPeriods(prependPeriod(periods))} />
+    <FormScreen
+      layout="cards"
+      title={t('history.title')}
+      isSaving={isRunning || isExiting}
+      onSave={() => runAction(saveHistory)}
+    >
+      <Button
+        variant="text"
+        icon="add"
+        label={t('history.addEarlier')}
+        onPress={() => setPeriods(prependPeriod(periods))}
+      />
       {periods.map((_, index) => (
         <Fragment key={index}>
           <PeriodCard periods={periods} index={index} errors={errors} onChange={setPeriods} />
           {hasSharedBoundary(periods, index) && (
             <Row wrap gap="sm" justify="center">
               <Note icon="link">{t('history.linked')}</Note>
-              <Chip tone="accent" label={t('history.separate')} onPress={() => setPeriods(separateBoundary(periods, index))} />
+              <Chip
+                tone="accent"
+                label={t('history.separate')}
+                onPress={() => setPeriods(separateBoundary(periods, index))}
+              />
             </Row>
           )}
         </Fragment>
       ))}
-      <Button variant="text" icon="add" label={t('history.addLater')} onPress={() => setPeriods(appendPeriod(periods, today))} />
+      <Button
+        variant="text"
+        icon="add"
+        label={t('history.addLater')}
+        onPress={() => setPeriods(appendPeriod(periods, today))}
+      />
     </FormScreen>
   );
 }

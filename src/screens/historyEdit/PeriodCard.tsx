@@ -6,7 +6,13 @@ import { DateField } from '@/components/base/date/DateField';
 import { Row } from '@/components/base/Layout';
 import { LinkButton } from '@/components/base/LinkButton';
 import { StatusPicker } from '@/components/domain/StatusPicker';
-import { movePeriodDate, removePeriod, updatePeriod, type HistoryError, type PeriodDateField } from '@/lib/periods';
+import {
+  movePeriodDate,
+  removePeriod,
+  updatePeriod,
+  type HistoryError,
+  type PeriodDateField,
+} from '@/lib/periods';
 import type { Period } from '@/types/records';
 
 interface PeriodCardProps {
@@ -22,14 +28,26 @@ export function PeriodCard({ periods, index, errors, onChange }: PeriodCardProps
   const isCurrent = period.endDate === null;
   const fields: PeriodDateField[] = isCurrent ? ['startDate'] : ['startDate', 'endDate'];
   const removeButton = periods.length > 1 && (
-    <LinkButton icon="trash-outline" label={t('history.remove')} onPress={() => onChange(removePeriod(periods, index))} />
+    <LinkButton
+      icon="trash-outline"
+      label={t('history.remove')}
+      onPress={() => onChange(removePeriod(periods, index))}
+    />
   );
   return (
-    <Card title={isCurrent ? t('history.currentPeriod') : t('history.period', { number: index + 1 })} accessory={removeButton}>
-      <StatusPicker selectedStatus={period.status} onSelect={(status) => onChange(updatePeriod(periods, index, { status }))} />
+    <Card
+      title={isCurrent ? t('history.currentPeriod') : t('history.period', { number: index + 1 })}
+      accessory={removeButton}
+    >
+      <StatusPicker
+        selectedStatus={period.status}
+        onSelect={(status) => onChange(updatePeriod(periods, index, { status }))}
+      />
       <Row wrap gap="md" align="flex-start">
         {fields.map((field) => {
-          const error = errors.find((candidate) => candidate.index === index && candidate.field === field);
+          const error = errors.find(
+            (candidate) => candidate.index === index && candidate.field === field,
+          );
           return (
             <DateField
               key={field}

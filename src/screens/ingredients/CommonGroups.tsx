@@ -31,7 +31,13 @@ export function CommonGroups(): ReactElement | null {
     <Card title={t('rule.commonGroups')}>
       <ChipGroup>
         {names.map((name) => (
-          <Chip key={name} tone="accent" icon="add" label={name} onPress={() => addRules('watch', [name])} />
+          <Chip
+            key={name}
+            tone="accent"
+            icon="add"
+            label={name}
+            onPress={() => addRules('watch', [name])}
+          />
         ))}
       </ChipGroup>
     </Card>

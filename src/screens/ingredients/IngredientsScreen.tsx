@@ -50,7 +50,14 @@ export function IngredientsScreen(): ReactElement {
         <TabHeader
           title={t('tab.Ingredients')}
           subtitle={t('rule.subtitle')}
-          actions={<IconButton variant="brand" icon="add" label={t('rule.newTitle')} onPress={openRuleForm} />}
+          actions={
+            <IconButton
+              variant="brand"
+              icon="add"
+              label={t('rule.newTitle')}
+              onPress={openRuleForm}
+            />
+          }
         >
           <Segments
             label={t('rule.list')}
@@ -68,7 +75,11 @@ export function IngredientsScreen(): ReactElement {
         data={visibleRules}
         renderItem={({ item, index }) => (
           <CardRow index={index} rowCount={visibleRules.length}>
-            <RuleRow rule={item} products={productsByRuleId?.get(item.id)} onDelete={() => deleteRule(item)} />
+            <RuleRow
+              rule={item}
+              products={productsByRuleId?.get(item.id)}
+              onDelete={() => deleteRule(item)}
+            />
           </CardRow>
         )}
         ListHeaderComponent={
@@ -82,7 +93,14 @@ export function IngredientsScreen(): ReactElement {
           </Gradient>
         }
         ListEmptyComponent={<EmptyRuleList kind={selectedKind} onAdd={openRuleForm} />}
-        ListFooterComponent={<Column gap="md">{selectedKind === 'watch' && visibleRules.length <= MAX_STARTER_RULE_COUNT && <CommonGroups />}<Note>{t('label.disclaimer')}</Note></Column>}
+        ListFooterComponent={
+          <Column gap="md">
+            {selectedKind === 'watch' && visibleRules.length <= MAX_STARTER_RULE_COUNT && (
+              <CommonGroups />
+            )}
+            <Note>{t('label.disclaimer')}</Note>
+          </Column>
+        }
         ListFooterComponentStyle={styles.listFooter}
       />
     </Screen>

@@ -25,7 +25,11 @@ export function LabelCheckScreen(): ReactElement {
   const report = useLiveLabelReport(text);
   const hasEntries = report.entries.length > 0;
   const saveButton = hasEntries && (
-    <Button icon="heart-outline" label={t('labelCheck.save')} onPress={() => addProduct({ status: 'wanted', ingredientsRaw: text })} />
+    <Button
+      icon="heart-outline"
+      label={t('labelCheck.save')}
+      onPress={() => addProduct({ status: 'wanted', ingredientsRaw: text })}
+    />
   );
   return (
     <Screen header={<StackHeader title={t('labelCheck.title')} />} footer={saveButton}>
@@ -47,7 +51,11 @@ export function LabelCheckScreen(): ReactElement {
             </Card>
           </>
         ) : (
-          <StateLayout artwork={<IconArtwork icon="scan-outline" />} title={t('labelCheck.emptyTitle')} message={t('labelCheck.emptyMessage')} />
+          <StateLayout
+            artwork={<IconArtwork icon="scan-outline" />}
+            title={t('labelCheck.emptyTitle')}
+            message={t('labelCheck.emptyMessage')}
+          />
         )}
       </ScrollPage>
     </Screen>

@@ -23,7 +23,10 @@ function renderProduct(product: Product): ReactElement {
   return <ProductRow key={product.id} product={product} />;
 }
 
-export function RuleDetailScreen({ navigation, route }: StackScreenProps<'RuleDetail'>): ReactElement {
+export function RuleDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'RuleDetail'>): ReactElement {
   const { t } = useTranslation();
   const { ruleId } = route.params;
   const { joinNames } = useCatalogText();
@@ -34,12 +37,24 @@ export function RuleDetailScreen({ navigation, route }: StackScreenProps<'RuleDe
 
   const headerActions = (
     <>
-      <IconButton icon="create-outline" label={t('rule.editTitle')} onPress={() => navigation.navigate('RuleEdit', { kind: rule.kind, ruleId })} />
-      <IconButton icon="trash-outline" label={t('rule.delete')} onPress={() => deleteRule(rule, navigation.goBack)} />
+      <IconButton
+        icon="create-outline"
+        label={t('rule.editTitle')}
+        onPress={() => navigation.navigate('RuleEdit', { kind: rule.kind, ruleId })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('rule.delete')}
+        onPress={() => deleteRule(rule, navigation.goBack)}
+      />
     </>
   );
   const sections = products && [
-    { title: t('rule.containedIn'), rows: products.exact.map(renderProduct), emptyText: t('rule.notContained') },
+    {
+      title: t('rule.containedIn'),
+      rows: products.exact.map(renderProduct),
+      emptyText: t('rule.notContained'),
+    },
     { title: t('rule.unclearIn'), rows: products.unclear.map(renderProduct) },
   ];
   return (

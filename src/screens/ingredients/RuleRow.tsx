@@ -40,7 +40,11 @@ export function RuleRow({ rule, products, onDelete }: RuleRowProps): ReactElemen
       overshootRight={false}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
-        <Touchable aria-label={t('rule.deleteNamed', { name: rule.name })} onPress={onDelete} style={styles.deleteButton}>
+        <Touchable
+          aria-label={t('rule.deleteNamed', { name: rule.name })}
+          onPress={onDelete}
+          style={styles.deleteButton}
+        >
           <Icon name="trash-outline" color="onAlert" />
           <AppText variant="smallStrong" color="onAlert">
             {t('common.delete')}

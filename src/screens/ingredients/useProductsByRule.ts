@@ -10,7 +10,12 @@ export function useProductsByRule(): Map<string, RuleProducts<Product>> | null {
   const ruleIndex = useRuleIndex();
   const records = useDeferredRecords();
   return useMemo(
-    () => records && groupProductsByRule(records.map(({ product }) => product), ruleIndex),
+    () =>
+      records &&
+      groupProductsByRule(
+        records.map(({ product }) => product),
+        ruleIndex,
+      ),
     [records, ruleIndex],
   );
 }

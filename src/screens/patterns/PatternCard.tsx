@@ -15,7 +15,13 @@ import { useCatalogText } from '@/hooks/useCatalogText';
 import { useRuleActions } from '@/hooks/useRuleActions';
 import { useRuleIndex } from '@/hooks/useRuleIndex';
 import { useProductStore } from '@/hooks/useStores';
-import { checkLabel, getCatalogIngredient, type IngredientPattern, type PatternReport, type ProductOutcome } from '@/lib/ingredients';
+import {
+  checkLabel,
+  getCatalogIngredient,
+  type IngredientPattern,
+  type PatternReport,
+  type ProductOutcome,
+} from '@/lib/ingredients';
 import { selectRecord } from '@/store/productStore';
 import { RADIUS, useTheme } from '@/theme';
 
@@ -60,8 +66,16 @@ export function PatternCard({ pattern, report }: PatternCardProps): ReactElement
           <Tag {...MATCH_APPEARANCES.watch} label={t('patterns.watching')} />
         )}
       </Row>
-      <OutcomeCount outcome="reacted" productIds={pattern.reactedProductIds} totalCount={report.reactedCount} />
-      <OutcomeCount outcome="tolerated" productIds={pattern.toleratedProductIds} totalCount={report.toleratedCount} />
+      <OutcomeCount
+        outcome="reacted"
+        productIds={pattern.reactedProductIds}
+        totalCount={report.reactedCount}
+      />
+      <OutcomeCount
+        outcome="tolerated"
+        productIds={pattern.toleratedProductIds}
+        totalCount={report.toleratedCount}
+      />
     </Card>
   );
 }
@@ -76,7 +90,9 @@ function OutcomeCount({ outcome, productIds, totalCount }: OutcomeCountProps): R
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const products = useProductStore(useShallow((state) => productIds.flatMap((id) => selectRecord(state, id)?.product ?? [])));
+  const products = useProductStore(
+    useShallow((state) => productIds.flatMap((id) => selectRecord(state, id)?.product ?? [])),
+  );
   const dotColor = outcome === 'reacted' ? colors.scoreLow : colors.scoreHigh;
   // Past MAX_DOT_COUNT products, the dots show the share.
   const dotCount = Math.min(totalCount, MAX_DOT_COUNT);
@@ -84,14 +100,27 @@ function OutcomeCount({ outcome, productIds, totalCount }: OutcomeCountProps): R
   return (
     <Column gap="xs">
       <Row wrap gap="xs" justify="space-between">
-        <AppText variant="captionStrong">{t(`patterns.count.${outcome}`, { productCount: productIds.length, totalCount })}</AppText>
+        <AppText variant="captionStrong">
+          {t(`patterns.count.${outcome}`, { productCount: productIds.length, totalCount })}
+        </AppText>
         <Row gap="xs">
           {Array.from({ length: dotCount }, (_, index) => (
-            <View key={index} style={[styles.dot, { backgroundColor: index < filledCount ? dotColor : colors.surfaceMuted }]} />
+            <View
+              key={index}
+              style={[
+                styles.dot,
+                { backgroundColor: index < filledCount ? dotColor : colors.surfaceMuted },
+              ]}
+            />
           ))}
         </Row>
       </Row>
-      {products.length > 0 && <ProductChips products={products} onSelect={(productId) => navigation.navigate('ProductDetail', { productId })} />}
+      {products.length > 0 && (
+        <ProductChips
+          products={products}
+          onSelect={(productId) => navigation.navigate('ProductDetail', { productId })}
+        />
+      )}
     </Column>
   );
 }

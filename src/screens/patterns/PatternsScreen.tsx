@@ -37,11 +37,17 @@ export function PatternsScreen(): ReactElement {
             </AppText>
           </HeaderPanel>
           {report.patterns.map((pattern) => (
-            <PatternCard key={pattern.ingredients[0].displayName} pattern={pattern} report={report} />
+            <PatternCard
+              key={pattern.ingredients[0].displayName}
+              pattern={pattern}
+              report={report}
+            />
           ))}
           {report.patterns.length === 0 && <NoPatterns report={report} />}
           {report.patterns.length > 0 && <Note>{t('patterns.chance')}</Note>}
-          <Note icon="funnel-outline">{t('patterns.method', { dayCount: MIN_TOLERATED_USE_DAYS })}</Note>
+          <Note icon="funnel-outline">
+            {t('patterns.method', { dayCount: MIN_TOLERATED_USE_DAYS })}
+          </Note>
         </ScrollPage>
       ) : (
         <LoadingState message={t('patterns.loading')} />
@@ -50,7 +56,10 @@ export function PatternsScreen(): ReactElement {
   );
 }
 
-function chooseNextStep({ reactedCount, toleratedCount }: PatternReport): 'tolerated' | 'reacted' | 'continue' {
+function chooseNextStep({
+  reactedCount,
+  toleratedCount,
+}: PatternReport): 'tolerated' | 'reacted' | 'continue' {
   if (toleratedCount < SUFFICIENT_PRODUCT_COUNT) return 'tolerated';
   return reactedCount < SUFFICIENT_PRODUCT_COUNT ? 'reacted' : 'continue';
 }

@@ -37,7 +37,11 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     return (
       <Screen isPlain header={<StackHeader isModal />}>
         <ScrollPage>
-          <StateLayout artwork={<ShelfArtwork />} title={t('paywall.successTitle')} message={t('paywall.successMessage')}>
+          <StateLayout
+            artwork={<ShelfArtwork />}
+            title={t('paywall.successTitle')}
+            message={t('paywall.successMessage')}
+          >
             <Button label={t('paywall.continue')} onPress={navigation.goBack} />
           </StateLayout>
         </ScrollPage>
@@ -46,7 +50,11 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   }
 
   return (
-    <Screen isPlain header={<StackHeader isModal />} footer={<PurchaseControls plan={selection.selectedPlan} />}>
+    <Screen
+      isPlain
+      header={<StackHeader isModal />}
+      footer={<PurchaseControls plan={selection.selectedPlan} />}
+    >
       <ScrollPage layout="form">
         <Column align="center" gap="xs">
           <ShelfArtwork isSmall />
@@ -60,7 +68,10 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
         <Column gap="sm">
           {PREMIUM_FEATURES.map((feature) => (
             <Row key={feature} gap="md">
-              <IconTile icon={FEATURE_ICONS[feature]} tone={feature === requestedFeature ? 'brand' : 'accent'} />
+              <IconTile
+                icon={FEATURE_ICONS[feature]}
+                tone={feature === requestedFeature ? 'brand' : 'accent'}
+              />
               <Column fill>
                 <AppText variant="bodyStrong">{t(`paywall.feature.${feature}.title`)}</AppText>
                 <AppText variant="caption" color="textSecondary">

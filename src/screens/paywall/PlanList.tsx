@@ -22,7 +22,12 @@ export function PlanList({ selection }: { selection: PlanSelection }): ReactElem
     return (
       <Column gap="sm">
         <Banner tone="warning" icon="cloud-offline" message={t('paywall.plansFailed')} />
-        <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={reloadPlans} />
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={reloadPlans}
+        />
       </Column>
     );
   }

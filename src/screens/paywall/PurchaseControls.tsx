@@ -10,7 +10,8 @@ import { useAction } from '@/hooks/useAction';
 import { usePremiumStore } from '@/hooks/useStores';
 import type { Plan } from '@/types/premium';
 
-type BillingStatus = 'idle' | 'purchasing' | 'restoring' | 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
+type BillingStatus =
+  'idle' | 'purchasing' | 'restoring' | 'purchaseFailed' | 'restoreFailed' | 'nothingToRestore';
 
 /** `plan` is undefined until the plans have loaded. Restore does not need them. */
 export function PurchaseControls({ plan }: { plan: Plan | undefined }): ReactElement {
@@ -34,20 +35,38 @@ export function PurchaseControls({ plan }: { plan: Plan | undefined }): ReactEle
 
   return (
     <>
-      {(status === 'purchaseFailed' || status === 'restoreFailed' || status === 'nothingToRestore') && (
-        <Banner tone="danger" message={t(`paywall.${status}`)} />
-      )}
+      {(status === 'purchaseFailed' ||
+        status === 'restoreFailed' ||
+        status === 'nothingToRestore') && <Banner tone="danger" message={t(`paywall.${status}`)} />}
       {plan && (
         <AppText variant="small" color="textSecondary" align="center">
           {t(`paywall.plan.${plan.period}.terms`, { price: plan.displayPrice })}
         </AppText>
       )}
       <Column>
-        <Button label={t('paywall.purchase')} disabled={!plan} isLoading={status === 'purchasing'} onPress={() => runAction(startPurchase)} />
+        <Button
+          label={t('paywall.purchase')}
+          disabled={!plan}
+          isLoading={status === 'purchasing'}
+          onPress={() => runAction(startPurchase)}
+        />
         <Row wrap justify="center">
-          <Button variant="text" label={t('paywall.restore')} isLoading={status === 'restoring'} onPress={() => runAction(startRestore)} />
-          <Button variant="text" label={t('document.terms.title')} onPress={() => navigation.navigate('Document', { name: 'terms' })} />
-          <Button variant="text" label={t('document.privacy.title')} onPress={() => navigation.navigate('Document', { name: 'privacy' })} />
+          <Button
+            variant="text"
+            label={t('paywall.restore')}
+            isLoading={status === 'restoring'}
+            onPress={() => runAction(startRestore)}
+          />
+          <Button
+            variant="text"
+            label={t('document.terms.title')}
+            onPress={() => navigation.navigate('Document', { name: 'terms' })}
+          />
+          <Button
+            variant="text"
+            label={t('document.privacy.title')}
+            onPress={() => navigation.navigate('Document', { name: 'privacy' })}
+          />
         </Row>
       </Column>
     </>

@@ -15,7 +15,10 @@ export function HistoryCard({ record }: { record: ProductRecord }): ReactElement
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
   const editButton = (
-    <LinkButton label={t('history.edit')} onPress={() => navigation.navigate('HistoryEdit', { productId: record.product.id })} />
+    <LinkButton
+      label={t('history.edit')}
+      onPress={() => navigation.navigate('HistoryEdit', { productId: record.product.id })}
+    />
   );
   return (
     <Card title={t('history.title')} accessory={editButton}>
@@ -23,7 +26,10 @@ export function HistoryCard({ record }: { record: ProductRecord }): ReactElement
         <Row key={id} gap="sm" justify="space-between">
           <StatusTag status={status} />
           <AppText variant="caption" color="textSecondary" align="right">
-            {t('date.range', { start: formatDate(startDate), end: endDate ? formatDate(endDate) : t('history.ongoing') })}
+            {t('date.range', {
+              start: formatDate(startDate),
+              end: endDate ? formatDate(endDate) : t('history.ongoing'),
+            })}
           </AppText>
         </Row>
       ))}

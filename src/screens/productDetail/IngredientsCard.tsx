@@ -30,7 +30,11 @@ export function IngredientsCard({ product }: { product: Product }): ReactElement
 
   if (entryCount === 0) {
     const addButton = (
-      <LinkButton icon="add" label={t('common.add')} onPress={() => navigation.navigate('ProductEdit', { productId: product.id })} />
+      <LinkButton
+        icon="add"
+        label={t('common.add')}
+        onPress={() => navigation.navigate('ProductEdit', { productId: product.id })}
+      />
     );
     return (
       <Card title={t('label.title')} accessory={addButton}>
@@ -42,14 +46,24 @@ export function IngredientsCard({ product }: { product: Product }): ReactElement
 
   return (
     <Card title={t('label.title')} accessory={t('label.entryCount', { count: entryCount })}>
-      {product.aiFilled && <AiDraftBanner onConfirm={() => runAction(() => confirmIngredients(product.id))} />}
+      {product.aiFilled && (
+        <AiDraftBanner onConfirm={() => runAction(() => confirmIngredients(product.id))} />
+      )}
       {hasWatchRules && (
         <AppText variant="caption" color="textSecondary">
           {describeReport(report, t)}
         </AppText>
       )}
-      <IngredientChips report={report} productId={product.id} initialCount={COLLAPSED_ENTRY_COUNT} />
-      <MatchSection title={t('label.possibleSection')} matches={report.possibleMatches} entryCount={entryCount} />
+      <IngredientChips
+        report={report}
+        productId={product.id}
+        initialCount={COLLAPSED_ENTRY_COUNT}
+      />
+      <MatchSection
+        title={t('label.possibleSection')}
+        matches={report.possibleMatches}
+        entryCount={entryCount}
+      />
       {report.unitemisedFragrance && <FragranceNotice fragrance={report.unitemisedFragrance} />}
       {!hasWatchRules && <EmptyWatchListBanner />}
       <Note>{t('label.disclaimer')}</Note>

@@ -24,7 +24,10 @@ import { useProductActions } from './useProductActions';
 
 const COLLAPSED_REVIEW_COUNT = 3;
 
-export function ProductDetailScreen({ navigation, route }: StackScreenProps<'ProductDetail'>): ReactElement {
+export function ProductDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ProductDetail'>): ReactElement {
   const { t } = useTranslation();
   const { productId } = route.params;
   const record = useRecord(productId);
@@ -38,8 +41,16 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
   const rowCount = visibleReviews.length + 1;
   const headerActions = (
     <>
-      <IconButton icon="create-outline" label={t('product.editTitle')} onPress={() => navigation.navigate('ProductEdit', { productId })} />
-      <IconButton icon="trash-outline" label={t('product.delete')} onPress={() => deleteProduct(record)} />
+      <IconButton
+        icon="create-outline"
+        label={t('product.editTitle')}
+        onPress={() => navigation.navigate('ProductEdit', { productId })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('product.delete')}
+        onPress={() => deleteProduct(record)}
+      />
     </>
   );
   return (
@@ -47,8 +58,16 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
       header={<StackHeader actions={headerActions} />}
       footer={
         <ButtonRow>
-          <Button variant="secondary" label={t('product.changeStatus')} onPress={() => changeStatus(record)} />
-          <Button icon="add" label={t('review.add')} onPress={() => navigation.navigate('ReviewEdit', { productId })} />
+          <Button
+            variant="secondary"
+            label={t('product.changeStatus')}
+            onPress={() => changeStatus(record)}
+          />
+          <Button
+            icon="add"
+            label={t('review.add')}
+            onPress={() => navigation.navigate('ReviewEdit', { productId })}
+          />
         </ButtonRow>
       }
     >
@@ -74,7 +93,11 @@ export function ProductDetailScreen({ navigation, route }: StackScreenProps<'Pro
         ListFooterComponent={
           <Column gap="md" style={styles.listFooter}>
             {visibleReviews.length < reviews.length && (
-              <Button variant="text" label={t('review.showAll', { count: reviews.length })} onPress={() => setIsExpanded(true)} />
+              <Button
+                variant="text"
+                label={t('review.showAll', { count: reviews.length })}
+                onPress={() => setIsExpanded(true)}
+              />
             )}
             <HistoryCard record={record} />
           </Column>

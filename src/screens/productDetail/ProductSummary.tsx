@@ -40,7 +40,10 @@ export function ProductSummary({ record }: { record: ProductRecord }): ReactElem
     <HeaderPanel>
       <Row gap="md">
         {photoUri ? (
-          <Touchable aria-label={t('photo.view')} onPress={() => viewPhoto(photos.resolveUri(photoUri))}>
+          <Touchable
+            aria-label={t('photo.view')}
+            onPress={() => viewPhoto(photos.resolveUri(photoUri))}
+          >
             {thumbnail}
           </Touchable>
         ) : (
@@ -66,7 +69,10 @@ export function ProductSummary({ record }: { record: ProductRecord }): ReactElem
           figures={[
             { label: t('product.useDays'), value: countUseDays(periods, today) },
             { label: t('product.spanDays'), value: countSpanDays(periods, today) ?? '—' },
-            { label: t('reminder.date'), value: reminderDate ? formatDate(reminderDate, 'short') : '—' },
+            {
+              label: t('reminder.date'),
+              value: reminderDate ? formatDate(reminderDate, 'short') : '—',
+            },
           ]}
         />
       </View>
@@ -75,5 +81,9 @@ export function ProductSummary({ record }: { record: ProductRecord }): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  figures: { paddingVertical: SPACING.sm, borderRadius: RADIUS.button, backgroundColor: colors.background },
+  figures: {
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.background,
+  },
 }));

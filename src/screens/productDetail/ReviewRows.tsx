@@ -25,7 +25,10 @@ export function ReviewsHeading({ reviews }: { reviews: Review[] }): ReactElement
     <View style={styles.row}>
       <CardHeading
         title={t('review.listTitle')}
-        accessory={oldestReview && t('review.countSince', { count: reviews.length, date: formatDate(oldestReview.date) })}
+        accessory={
+          oldestReview &&
+          t('review.countSince', { count: reviews.length, date: formatDate(oldestReview.date) })
+        }
       />
       {reviews.length === 0 && <AppText color="textSecondary">{t('review.empty')}</AppText>}
       {reviews.length > 1 && <TrendLine scores={reviews.map(calculateScore).reverse()} />}
@@ -41,12 +44,16 @@ export function ReviewRow({ review }: { review: Review }): ReactElement {
   return (
     <Touchable
       accessibilityHint={t('review.editTitle')}
-      onPress={() => navigation.navigate('ReviewEdit', { productId: review.productId, reviewId: review.id })}
+      onPress={() =>
+        navigation.navigate('ReviewEdit', { productId: review.productId, reviewId: review.id })
+      }
       style={styles.row}
     >
       <Row gap="xs">
         <Column fill>
-          <AppText variant="bodyStrong">{review.date === today ? t('date.today') : formatDate(review.date)}</AppText>
+          <AppText variant="bodyStrong">
+            {review.date === today ? t('date.today') : formatDate(review.date)}
+          </AppText>
         </Column>
         <AppText variant="captionStrong" color="accent">
           {t('review.score', { score: calculateScore(review) })}

@@ -18,7 +18,10 @@ const STATUS_ICONS: Record<Status, IconName> = {
   used_up: 'checkmark-done',
 };
 
-type ProductActions = Record<'changeStatus' | 'deleteProduct', (record: ProductRecord) => Promise<void>>;
+type ProductActions = Record<
+  'changeStatus' | 'deleteProduct',
+  (record: ProductRecord) => Promise<void>
+>;
 
 export function useProductActions(): ProductActions {
   const { t } = useTranslation();

@@ -55,10 +55,20 @@ function Viewfinder({ onCapture }: { onCapture: (sourceUri: string) => void }): 
 
   return (
     <>
-      <CameraView ref={cameraRef} onCameraReady={() => setCanCapture(true)} onMountError={() => setHasFailed(true)} style={styles.preview} />
+      <CameraView
+        ref={cameraRef}
+        onCameraReady={() => setCanCapture(true)}
+        onMountError={() => setHasFailed(true)}
+        style={styles.preview}
+      />
       <View style={styles.controls}>
         {hasFailed && <Banner tone="danger" message={t('photo.cameraFailed')} />}
-        <Touchable aria-label={t('photo.shutter')} disabled={!canCapture} onPress={capturePhoto} style={styles.shutterRing}>
+        <Touchable
+          aria-label={t('photo.shutter')}
+          disabled={!canCapture}
+          onPress={capturePhoto}
+          style={styles.shutterRing}
+        >
           <View style={styles.shutter} />
         </Touchable>
       </View>
@@ -73,7 +83,11 @@ function CameraDenied(): ReactElement {
   return (
     <ScrollPage>
       <Card style={styles.denied}>
-        <StateLayout artwork={<IconArtwork icon="camera" />} title={t('photo.deniedTitle')} message={t('photo.deniedMessage')}>
+        <StateLayout
+          artwork={<IconArtwork icon="camera" />}
+          title={t('photo.deniedTitle')}
+          message={t('photo.deniedMessage')}
+        >
           <Button label={t('common.openSettings')} onPress={openSettings} />
         </StateLayout>
       </Card>

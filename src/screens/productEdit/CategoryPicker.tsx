@@ -36,11 +36,20 @@ export function CategoryPicker({ selectedCategory, onSelect }: CategoryPickerPro
         {CATEGORIES.map((category) => {
           const isSelected = category === selectedCategory;
           return (
-            <Touchable key={category} role="radio" aria-checked={isSelected} onPress={() => onSelect(category)} style={styles.option}>
+            <Touchable
+              key={category}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(category)}
+              style={styles.option}
+            >
               <View style={[styles.frame, isSelected && styles.selectedFrame]}>
                 <Thumbnail category={category} size={54} />
               </View>
-              <AppText variant={isSelected ? 'smallStrong' : 'small'} color={isSelected ? 'accent' : 'textSecondary'}>
+              <AppText
+                variant={isSelected ? 'smallStrong' : 'small'}
+                color={isSelected ? 'accent' : 'textSecondary'}
+              >
                 {t(`category.${category}`)}
               </AppText>
             </Touchable>

@@ -10,7 +10,12 @@ import { LinkButton } from '@/components/base/LinkButton';
 import { StatusPicker } from '@/components/domain/StatusPicker';
 import { StatusTag } from '@/components/domain/StatusTag';
 import { useToday } from '@/hooks/useStores';
-import { createInitialPeriods, findOpeningDate, getCurrentStatus, isEndedStatus } from '@/lib/periods';
+import {
+  createInitialPeriods,
+  findOpeningDate,
+  getCurrentStatus,
+  isEndedStatus,
+} from '@/lib/periods';
 import type { ProductRecord } from '@/types/records';
 
 import type { ProductForm } from './productForm';
@@ -33,7 +38,9 @@ export function DatesSection({ form, record }: DatesSectionProps): ReactElement 
   const useStart = useController({ control, name: 'useStartDate' });
   const reminderDate = useController({ control, name: 'reminderDate' }).field;
 
-  const periods = record?.periods ?? createInitialPeriods(initialStatus.value, startDate.value, useStart.field.value);
+  const periods =
+    record?.periods ??
+    createInitialPeriods(initialStatus.value, startDate.value, useStart.field.value);
   const status = getCurrentStatus(periods);
   return (
     <>
@@ -48,7 +55,7 @@ export function DatesSection({ form, record }: DatesSectionProps): ReactElement 
             />
           </Row>
         ) : (
-<StatusPicker selectedStatus={status} onSelect={initialStatus.onChange} />
+          <StatusPicker selectedStatus={status} onSelect={initialStatus.onChange} />
         )}
       </Field>
       <Row wrap gap="md" align="flex-start">
@@ -61,7 +68,13 @@ export function DatesSection({ form, record }: DatesSectionProps): ReactElement 
             onClear={() => useStart.field.onChange(null)}
           />
         )}
-        {!record && <DateField label={t(`product.startDate.${status}`)} value={startDate.value} onChange={startDate.onChange} />}
+        {!record && (
+          <DateField
+            label={t(`product.startDate.${status}`)}
+            value={startDate.value}
+            onChange={startDate.onChange}
+          />
+        )}
         {status !== 'used_up' && (
           <DateField
             allowsFuture

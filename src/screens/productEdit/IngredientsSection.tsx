@@ -12,8 +12,15 @@ import type { ProductForm } from './productForm';
 export function IngredientsSection({ form }: { form: ProductForm }): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
-  const { ref, value: text, onChange: setText } = useController({ control, name: 'ingredientsRaw' }).field;
-  const { value: isAiFilled, onChange: setIsAiFilled } = useController({ control, name: 'aiFilled' }).field;
+  const {
+    ref,
+    value: text,
+    onChange: setText,
+  } = useController({ control, name: 'ingredientsRaw' }).field;
+  const { value: isAiFilled, onChange: setIsAiFilled } = useController({
+    control,
+    name: 'aiFilled',
+  }).field;
   const report = useLiveLabelReport(text);
 
   function handleChangeText(nextText: string): void {
@@ -23,7 +30,13 @@ export function IngredientsSection({ form }: { form: ProductForm }): ReactElemen
 
   return (
     <Column gap="md">
-      <LabelField ref={ref} text={text} report={report} onChangeText={handleChangeText} onReplace={() => setIsAiFilled(false)} />
+      <LabelField
+        ref={ref}
+        text={text}
+        report={report}
+        onChangeText={handleChangeText}
+        onReplace={() => setIsAiFilled(false)}
+      />
       {isAiFilled && <AiDraftBanner onConfirm={() => setIsAiFilled(false)} />}
       <Note>{t('label.disclaimer')}</Note>
     </Column>

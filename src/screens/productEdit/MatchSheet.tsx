@@ -18,7 +18,10 @@ export function MatchSheet({ product, report, onClose }: MatchSheetProps): React
   const { t } = useTranslation();
   return (
     <>
-      <SheetHeader title={describeReport(report, t)} subtitle={t('product.saved', { name: product.name })} />
+      <SheetHeader
+        title={describeReport(report, t)}
+        subtitle={t('product.saved', { name: product.name })}
+      />
       <MatchList report={report} />
       <Note>{product.aiFilled ? t('ai.draftNotice') : t('label.disclaimer')}</Note>
       <Button label={t('product.view')} onPress={onClose} />

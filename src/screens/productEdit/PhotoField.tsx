@@ -37,7 +37,11 @@ export function PhotoField({ form, savedPhotoUri }: PhotoFieldProps): ReactEleme
   }, [draftUri, photos]);
 
   return (
-    <Touchable aria-label={imageUri ? t('photo.change') : t('photo.add')} onPress={openMenu} style={styles.field}>
+    <Touchable
+      aria-label={imageUri ? t('photo.change') : t('photo.add')}
+      onPress={openMenu}
+      style={styles.field}
+    >
       <Thumbnail category={category} size={80} imageUri={imageUri} />
       <Gradient variant="brand" style={styles.badge}>
         <Icon name={isPremium ? 'camera' : 'lock-closed'} size={15} color="onBrand" />

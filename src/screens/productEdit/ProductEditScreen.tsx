@@ -17,7 +17,10 @@ import { NameSection } from './NameSection';
 import { buildDefaultValues, buildProductSchema, type ProductFormValues } from './productForm';
 import { useSaveProduct } from './useSaveProduct';
 
-export function ProductEditScreen({ navigation, route }: StackScreenProps<'ProductEdit'>): ReactElement {
+export function ProductEditScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ProductEdit'>): ReactElement {
   const { t } = useTranslation();
   const { productId } = route.params;
   const record = useRecord(productId);
@@ -44,11 +47,19 @@ export function ProductEditScreen({ navigation, route }: StackScreenProps<'Produ
       onSave={() => runAction(form.handleSubmit(submitForm))}
     >
       <NameSection form={form} savedPhotoUri={record?.product.photoUri ?? null} />
-      <FormTextField control={form.control} name="brand" label={t('product.brand')} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={form.control}
+        name="brand"
+        label={t('product.brand')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <Controller
         control={form.control}
         name="category"
-        render={({ field }) => <CategoryPicker selectedCategory={field.value} onSelect={field.onChange} />}
+        render={({ field }) => (
+          <CategoryPicker selectedCategory={field.value} onSelect={field.onChange} />
+        )}
       />
       <IngredientsSection form={form} />
       <DatesSection form={form} record={record} />

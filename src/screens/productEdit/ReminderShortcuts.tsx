@@ -15,7 +15,11 @@ interface ReminderShortcutsProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-export function ReminderShortcuts({ openingDate, reminderDate, onSelect }: ReminderShortcutsProps): ReactElement {
+export function ReminderShortcuts({
+  openingDate,
+  reminderDate,
+  onSelect,
+}: ReminderShortcutsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ChipGroup>

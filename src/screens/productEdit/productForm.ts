@@ -7,7 +7,13 @@ import { isEndedStatus } from '@/lib/periods';
 import { buildTextSchema } from '@/lib/text/textSchema';
 import type { StackParamList } from '@/navigation/routes';
 import type { PhotoChange, ProductInput } from '@/store/productStore';
-import { CATEGORIES, STATUSES, type CalendarDate, type ProductRecord, type Status } from '@/types/records';
+import {
+  CATEGORIES,
+  STATUSES,
+  type CalendarDate,
+  type ProductRecord,
+  type Status,
+} from '@/types/records';
 
 /** `status` and the two start dates are editable only for a new product. */
 export interface ProductFormValues extends ProductInput {

@@ -59,5 +59,9 @@ export function useAiSearch(form: ProductForm): AiSearch {
     else setHasFailed(true);
   }
 
-  return { isSearching: mutation.isPending, hasFailed, searchProduct: () => runAction(requestDraft) };
+  return {
+    isSearching: mutation.isPending,
+    hasFailed,
+    searchProduct: () => runAction(requestDraft),
+  };
 }

@@ -16,7 +16,10 @@ type PhotoSource = 'camera' | 'library';
 type PhotoOption = SheetOption<PhotoSource | 'view' | 'remove'>;
 
 /** Viewing and removing a photo stay available after premium has lapsed. */
-export function usePhotoMenu(imageUri: string | null, onChange: (change: PhotoChange) => void): () => Promise<void> {
+export function usePhotoMenu(
+  imageUri: string | null,
+  onChange: (change: PhotoChange) => void,
+): () => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { photos } = useServices();

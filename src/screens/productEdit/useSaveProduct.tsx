@@ -12,7 +12,9 @@ import { MatchSheet } from './MatchSheet';
 import type { ProductFormValues } from './productForm';
 
 /** The returned function resolves with null if the user leaves the Paywall without premium. */
-export function useSaveProduct(productId: string | undefined): (values: ProductFormValues) => Promise<Product | null> {
+export function useSaveProduct(
+  productId: string | undefined,
+): (values: ProductFormValues) => Promise<Product | null> {
   const { products } = useStores();
   const ruleIndex = useRuleIndex();
   const showSheet = useSheet();

@@ -48,14 +48,19 @@ export function LevelSlider({ aspect, level, onChange }: LevelSliderProps): Reac
       aria-valuenow={level}
       aria-valuetext={levelText}
       accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => changeLevel(level + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changeLevel(level + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
     >
       <Row gap="sm">
         <View style={[styles.dot, { backgroundColor: color }]} />
         <Column fill>
           <AppText variant="bodyStrong">{label}</AppText>
         </Column>
-        <AppText variant={level > 0 ? 'captionStrong' : 'caption'} color={level > 0 ? 'textPrimary' : 'textSecondary'}>
+        <AppText
+          variant={level > 0 ? 'captionStrong' : 'caption'}
+          color={level > 0 ? 'textPrimary' : 'textSecondary'}
+        >
           {levelText}
         </AppText>
       </Row>
@@ -67,7 +72,15 @@ export function LevelSlider({ aspect, level, onChange }: LevelSliderProps): Reac
           <View style={[styles.fill, { width: toPercent(level), backgroundColor: color }]} />
           <View style={[styles.thumb, { left: toPercent(level), borderColor: color }]} />
         </View>
-        <Slider tapToSeek step={1} minimumValue={0} maximumValue={MAX_LEVEL} value={level} onValueChange={changeLevel} style={styles.slider} />
+        <Slider
+          tapToSeek
+          step={1}
+          minimumValue={0}
+          maximumValue={MAX_LEVEL}
+          value={level}
+          onValueChange={changeLevel}
+          style={styles.slider}
+        />
       </View>
     </View>
   );
@@ -83,7 +96,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },
-  tick: { position: 'absolute', width: 4, height: 4, marginLeft: -6, borderRadius: RADIUS.pill, backgroundColor: colors.inputBorder },
+  tick: {
+    position: 'absolute',
+    width: 4,
+    height: 4,
+    marginLeft: -6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.inputBorder,
+  },
   fill: { height: '100%', borderRadius: RADIUS.pill },
   thumb: {
     position: 'absolute',

@@ -75,7 +75,9 @@ export function ReviewEditScreen({ route }: StackScreenProps<'ReviewEdit'>): Rea
               key={aspect}
               control={control}
               name={aspect}
-              render={({ field }) => <LevelSlider aspect={aspect} level={field.value} onChange={field.onChange} />}
+              render={({ field }) => (
+                <LevelSlider aspect={aspect} level={field.value} onChange={field.onChange} />
+              )}
             />
           ))}
           <Controller
@@ -87,16 +89,32 @@ export function ReviewEditScreen({ route }: StackScreenProps<'ReviewEdit'>): Rea
                 values={SCENT_PREFERENCES}
                 selectedValue={field.value}
                 getLabel={(preference) => t(`scentPreference.${preference}`)}
-                onSelect={(preference) => field.onChange(preference === field.value ? null : preference)}
+                onSelect={(preference) =>
+                  field.onChange(preference === field.value ? null : preference)
+                }
               />
             )}
           />
         </Column>
       </Card>
       <Card>
-        <FormTextField multiline control={control} name="memo" label={t('review.memo')} placeholder={t('review.memoPlaceholder')} characterLimit={MAX_MEMO_LENGTH} />
+        <FormTextField
+          multiline
+          control={control}
+          name="memo"
+          label={t('review.memo')}
+          placeholder={t('review.memoPlaceholder')}
+          characterLimit={MAX_MEMO_LENGTH}
+        />
       </Card>
-      {reviewId && <Button variant="destructiveText" icon="trash-outline" label={t('review.delete')} onPress={() => deleteReview(reviewId)} />}
+      {reviewId && (
+        <Button
+          variant="destructiveText"
+          icon="trash-outline"
+          label={t('review.delete')}
+          onPress={() => deleteReview(reviewId)}
+        />
+      )}
     </FormScreen>
   );
 }

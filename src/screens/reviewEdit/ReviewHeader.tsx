@@ -28,7 +28,10 @@ export function ReviewHeader({ control, record }: ReviewHeaderProps): ReactEleme
   const { formatDate } = useDateFormat();
   const showDateSheet = useDateSheet();
   const today = useToday();
-  const levels = useWatch({ control, compute: (values) => buildLevels((aspect) => values[aspect]) });
+  const levels = useWatch({
+    control,
+    compute: (values) => buildLevels((aspect) => values[aspect]),
+  });
   const { value: date, onChange } = useController({ control, name: 'date' }).field;
   const lastUseDate = findLastUseDate(record.periods);
   return (
@@ -41,7 +44,11 @@ export function ReviewHeader({ control, record }: ReviewHeaderProps): ReactEleme
           </AppText>
           <LinkButton
             icon="calendar-outline"
-            label={date === today ? t('date.todayWithDate', { date: formatDate(date) }) : formatDate(date)}
+            label={
+              date === today
+                ? t('date.todayWithDate', { date: formatDate(date) })
+                : formatDate(date)
+            }
             onPress={() => showDateSheet({ label: t('review.date'), value: date, onChange })}
           />
         </Column>
@@ -49,7 +56,12 @@ export function ReviewHeader({ control, record }: ReviewHeaderProps): ReactEleme
       </Row>
       {lastUseDate !== null && lastUseDate < today && lastUseDate !== date && (
         <ChipGroup>
-          <Chip tone="accent" icon="time-outline" label={t('review.lastUseDate', { date: formatDate(lastUseDate) })} onPress={() => onChange(lastUseDate)} />
+          <Chip
+            tone="accent"
+            icon="time-outline"
+            label={t('review.lastUseDate', { date: formatDate(lastUseDate) })}
+            onPress={() => onChange(lastUseDate)}
+          />
         </ChipGroup>
       )}
     </HeaderPanel>

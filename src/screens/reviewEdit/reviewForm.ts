@@ -9,7 +9,9 @@ import type { ReviewInput } from '@/store/productStore';
 import type { CalendarDate, Review } from '@/types/records';
 
 export function buildReviewSchema(t: TFunction): ObjectSchema<ReviewInput> {
-  return reviewSchema.omit(['id', 'productId', 'createdAt']).shape({ memo: buildTextSchema(t, MAX_MEMO_LENGTH) });
+  return reviewSchema
+    .omit(['id', 'productId', 'createdAt'])
+    .shape({ memo: buildTextSchema(t, MAX_MEMO_LENGTH) });
 }
 
 export function buildDefaultValues(review: Review | undefined, today: CalendarDate): ReviewInput {

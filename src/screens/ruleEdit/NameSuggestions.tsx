@@ -21,7 +21,9 @@ export function NameSuggestions({ control, onSelect }: NameSuggestionsProps): Re
   const name = useDeferredValue(useWatch({ control, name: 'name' })).trim();
   if (name === '' || countCharacters(name) > MAX_RULE_NAME_LENGTH) return null;
 
-  const suggestions = suggestCatalogNames(name, MAX_SUGGESTION_COUNT).filter((suggestion) => suggestion.name !== name);
+  const suggestions = suggestCatalogNames(name, MAX_SUGGESTION_COUNT).filter(
+    (suggestion) => suggestion.name !== name,
+  );
   return (
     <Column gap="sm">
       {suggestions.length > 0 && (

@@ -26,7 +26,10 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
   const confirm = useConfirm();
   const { control, formState, handleSubmit, setError, setValue } = useForm<RuleFormValues>({
     resolver: yupResolver(buildRuleSchema(t)),
-    defaultValues: buildDefaultValues(rules.find(({ id }) => id === ruleId), kind),
+    defaultValues: buildDefaultValues(
+      rules.find(({ id }) => id === ruleId),
+      kind,
+    ),
   });
   const { isExiting, exitForm } = useFormExit(formState.isDirty);
   const { isRunning, runAction } = useAction();
@@ -38,8 +41,12 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
   }
 
   async function resolveDuplicate(input: RuleInput, duplicate: IngredientRule): Promise<void> {
-    const message = t('rule.duplicate', { name: duplicate.name, list: t(`rule.kind.${duplicate.kind}`) });
-    if (ruleId || duplicate.kind === input.kind) return setError('name', { message }, { shouldFocus: true });
+    const message = t('rule.duplicate', {
+      name: duplicate.name,
+      list: t(`rule.kind.${duplicate.kind}`),
+    });
+    if (ruleId || duplicate.kind === input.kind)
+      return setError('name', { message }, { shouldFocus: true });
     const shouldMove = await confirm({
       icon: 'swap-horizontal',
       title: t('rule.moveTitle'),
@@ -48,7 +55,15 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
     });
     if (!shouldMove) return;
     const aliases = [...new Set([...duplicate.aliases, ...input.aliases])];
-    await saveAndExit({ kind: input.kind, name: duplicate.name, aliases, note: input.note.trim() || duplicate.note }, duplicate.id);
+    await saveAndExit(
+      {
+        kind: input.kind,
+        name: duplicate.name,
+        aliases,
+        note: input.note.trim() || duplicate.note,
+      },
+      duplicate.id,
+    );
   }
 
   async function submitForm({ aliasText, ...values }: RuleFormValues): Promise<void> {
@@ -68,13 +83,43 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
         control={control}
         name="kind"
         render={({ field }) => (
-          <Segments label={t('rule.list')} values={RULE_KINDS} selectedValue={field.value} getLabel={(value) => t(`rule.kind.${value}`)} onSelect={field.onChange} />
+          <Segments
+            label={t('rule.list')}
+            values={RULE_KINDS}
+            selectedValue={field.value}
+            getLabel={(value) => t(`rule.kind.${value}`)}
+            onSelect={field.onChange}
+          />
         )}
       />
-      <FormTextField control={control} name="name" label={t('rule.name')} placeholder={t('rule.namePlaceholder')} autoCorrect={false} autoFocus={!ruleId} />
-      <NameSuggestions control={control} onSelect={(name) => setValue('name', name, { shouldDirty: true, shouldValidate: true })} />
-      <FormTextField multiline control={control} name="aliasText" label={t('rule.aliases')} placeholder={t('rule.aliasesPlaceholder')} autoCorrect={false} />
-      <FormTextField multiline control={control} name="note" label={t('rule.note')} placeholder={t('rule.notePlaceholder')} characterLimit={MAX_RULE_NOTE_LENGTH} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('rule.name')}
+        placeholder={t('rule.namePlaceholder')}
+        autoCorrect={false}
+        autoFocus={!ruleId}
+      />
+      <NameSuggestions
+        control={control}
+        onSelect={(name) => setValue('name', name, { shouldDirty: true, shouldValidate: true })}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="aliasText"
+        label={t('rule.aliases')}
+        placeholder={t('rule.aliasesPlaceholder')}
+        autoCorrect={false}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('rule.note')}
+        placeholder={t('rule.notePlaceholder')}
+        characterLimit={MAX_RULE_NOTE_LENGTH}
+      />
     </FormScreen>
   );
 }

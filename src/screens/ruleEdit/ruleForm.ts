@@ -21,13 +21,25 @@ export function buildRuleSchema(t: TFunction): ObjectSchema<RuleFormValues> {
     note: buildTextSchema(t, MAX_RULE_NOTE_LENGTH),
     aliasText: string()
       .defined()
-      .test('count', t('rule.tooManyAliases', { limit: MAX_ALIAS_COUNT }), (text) => splitAliases(text).length <= MAX_ALIAS_COUNT)
+      .test(
+        'count',
+        t('rule.tooManyAliases', { limit: MAX_ALIAS_COUNT }),
+        (text) => splitAliases(text).length <= MAX_ALIAS_COUNT,
+      )
       .test('length', t('rule.nameTooLong', { limit: MAX_RULE_NAME_LENGTH }), (text) =>
         splitAliases(text).every((alias) => countCharacters(alias) <= MAX_RULE_NAME_LENGTH),
       ),
   });
 }
 
-export function buildDefaultValues(rule: IngredientRule | undefined, kind: RuleKind): RuleFormValues {
-  return { kind, name: rule?.name ?? '', aliasText: rule?.aliases.join('\n') ?? '', note: rule?.note ?? '' };
+export function buildDefaultValues(
+  rule: IngredientRule | undefined,
+  kind: RuleKind,
+): RuleFormValues {
+  return {
+    kind,
+    name: rule?.name ?? '',
+    aliasText: rule?.aliases.join('\n') ?? '',
+    note: rule?.note ?? '',
+  };
 }

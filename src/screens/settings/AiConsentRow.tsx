@@ -21,8 +21,15 @@ export function AiConsentRow(): ReactElement {
       icon="cloud-upload-outline"
       title={t('settings.aiConsent')}
       subtitle={hasAiConsent ? t('settings.aiConsentOn') : t('settings.aiConsentOff')}
-      trailing={<Tag tone={hasAiConsent ? 'success' : 'neutral'} label={hasAiConsent ? t('common.on') : t('common.off')} />}
-      onPress={() => (hasAiConsent ? saveSettings({ hasAiConsent: false }) : runAction(requireConsent))}
+      trailing={
+        <Tag
+          tone={hasAiConsent ? 'success' : 'neutral'}
+          label={hasAiConsent ? t('common.on') : t('common.off')}
+        />
+      }
+      onPress={() =>
+        hasAiConsent ? saveSettings({ hasAiConsent: false }) : runAction(requireConsent)
+      }
     />
   );
 }

@@ -31,11 +31,19 @@ export function BackupGroup(): ReactElement {
         <SettingsRow
           icon="share-outline"
           title={t('backup.export')}
-          subtitle={lastExportAt ? t('backup.lastExport', { date: formatTimestamp(lastExportAt) }) : t('backup.neverExported')}
+          subtitle={
+            lastExportAt
+              ? t('backup.lastExport', { date: formatTimestamp(lastExportAt) })
+              : t('backup.neverExported')
+          }
           onPress={startExport}
         />
       )}
-      <SettingsRow icon="download-outline" title={t('backup.import')} onPress={() => navigation.navigate('ImportBackup')} />
+      <SettingsRow
+        icon="download-outline"
+        title={t('backup.import')}
+        onPress={() => navigation.navigate('ImportBackup')}
+      />
     </SettingsGroup>
   );
 }

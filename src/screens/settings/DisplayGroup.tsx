@@ -15,7 +15,10 @@ export function DisplayGroup(): ReactElement {
   async function chooseAppearance(): Promise<void> {
     const appearance = await chooseOption({
       title: t('settings.appearance'),
-      options: APPEARANCES.map((value) => ({ value, label: t(`settings.appearanceName.${value}`) })),
+      options: APPEARANCES.map((value) => ({
+        value,
+        label: t(`settings.appearanceName.${value}`),
+      })),
       selectedValue: settings.appearance,
     });
     if (appearance) await saveSettings({ appearance });
@@ -24,7 +27,10 @@ export function DisplayGroup(): ReactElement {
   async function chooseLanguage(): Promise<void> {
     const language = await chooseOption({
       title: t('settings.language'),
-      options: LANGUAGE_SETTINGS.map((value) => ({ value, label: t(`settings.languageName.${value}`) })),
+      options: LANGUAGE_SETTINGS.map((value) => ({
+        value,
+        label: t(`settings.languageName.${value}`),
+      })),
       selectedValue: settings.language,
     });
     if (language) await saveSettings({ language });
@@ -32,8 +38,18 @@ export function DisplayGroup(): ReactElement {
 
   return (
     <SettingsGroup title={t('settings.displayGroup')}>
-      <SettingsRow icon="contrast-outline" title={t('settings.appearance')} value={t(`settings.appearanceName.${settings.appearance}`)} onPress={chooseAppearance} />
-      <SettingsRow icon="language-outline" title={t('settings.language')} value={t(`settings.languageName.${settings.language}`)} onPress={chooseLanguage} />
+      <SettingsRow
+        icon="contrast-outline"
+        title={t('settings.appearance')}
+        value={t(`settings.appearanceName.${settings.appearance}`)}
+        onPress={chooseAppearance}
+      />
+      <SettingsRow
+        icon="language-outline"
+        title={t('settings.language')}
+        value={t(`settings.languageName.${settings.language}`)}
+        onPress={chooseLanguage}
+      />
     </SettingsGroup>
   );
 }

@@ -23,7 +23,9 @@ export function PlanGroup(): ReactElement {
         <SettingsRow
           icon="sparkles"
           title={t('paywall.title')}
-          subtitle={expiresAt ? t('settings.paidUntil', { date: formatTimestamp(expiresAt) }) : undefined}
+          subtitle={
+            expiresAt ? t('settings.paidUntil', { date: formatTimestamp(expiresAt) }) : undefined
+          }
           trailing={<Tag tone="success" label={t('settings.active')} />}
         />
       ) : (
@@ -34,7 +36,11 @@ export function PlanGroup(): ReactElement {
           onPress={() => navigation.navigate('Paywall', {})}
         />
       )}
-      <SettingsRow icon="card-outline" title={t('settings.manageSubscription')} onPress={openSubscriptions} />
+      <SettingsRow
+        icon="card-outline"
+        title={t('settings.manageSubscription')}
+        onPress={openSubscriptions}
+      />
     </SettingsGroup>
   );
 }

@@ -15,14 +15,26 @@ export function ReminderGroup(): ReactElement {
   const { status, changePermission } = useNotificationPermission();
 
   async function chooseTime(): Promise<void> {
-    const reminderTime = await showSheet<string>((close) => <TimeSheet initialTime={settings.reminderTime} onSelect={close} />);
+    const reminderTime = await showSheet<string>((close) => (
+      <TimeSheet initialTime={settings.reminderTime} onSelect={close} />
+    ));
     if (reminderTime) await saveSettings({ reminderTime });
   }
 
   return (
     <SettingsGroup title={t('reminder.channelName')}>
-      <SettingsRow icon="notifications-outline" title={t('settings.notifications')} value={t(`settings.permission.${status}`)} onPress={changePermission} />
-      <SettingsRow icon="alarm-outline" title={t('settings.reminderTime')} value={settings.reminderTime} onPress={chooseTime} />
+      <SettingsRow
+        icon="notifications-outline"
+        title={t('settings.notifications')}
+        value={t(`settings.permission.${status}`)}
+        onPress={changePermission}
+      />
+      <SettingsRow
+        icon="alarm-outline"
+        title={t('settings.reminderTime')}
+        value={settings.reminderTime}
+        onPress={chooseTime}
+      />
     </SettingsGroup>
   );
 }

@@ -25,22 +25,45 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<SettingsHeader />}>
       <ScrollPage layout="rows">
-        <Card><StoredRecordFigures /></Card>
+        <Card>
+          <StoredRecordFigures />
+        </Card>
         <PlanGroup />
         <ReminderGroup />
         <DisplayGroup />
         <BackupGroup />
         <SettingsGroup title={t('settings.privacyGroup')}>
           <AiConsentRow />
-          <SettingsRow icon="shield-checkmark-outline" title={t('document.privacy.title')} onPress={() => navigation.navigate('Document', { name: 'privacy' })} />
+          <SettingsRow
+            icon="shield-checkmark-outline"
+            title={t('document.privacy.title')}
+            onPress={() => navigation.navigate('Document', { name: 'privacy' })}
+          />
         </SettingsGroup>
         <SettingsGroup title={t('settings.aboutGroup')}>
-          <SettingsRow icon="information-circle-outline" title={t('document.disclaimers.title')} onPress={() => navigation.navigate('Document', { name: 'disclaimers' })} />
-          <SettingsRow icon="document-text-outline" title={t('document.terms.title')} onPress={() => navigation.navigate('Document', { name: 'terms' })} />
-          <SettingsRow icon="code-slash-outline" title={t('settings.licences')} onPress={() => navigation.navigate('Licences')} />
+          <SettingsRow
+            icon="information-circle-outline"
+            title={t('document.disclaimers.title')}
+            onPress={() => navigation.navigate('Document', { name: 'disclaimers' })}
+          />
+          <SettingsRow
+            icon="document-text-outline"
+            title={t('document.terms.title')}
+            onPress={() => navigation.navigate('Document', { name: 'terms' })}
+          />
+          <SettingsRow
+            icon="code-slash-outline"
+            title={t('settings.licences')}
+            onPress={() => navigation.navigate('Licences')}
+          />
         </SettingsGroup>
         <SettingsGroup title={t('settings.resetGroup')}>
-          <SettingsRow isDestructive icon="trash-outline" title={t('deleteAll.title')} onPress={() => navigation.navigate('DeleteAll')} />
+          <SettingsRow
+            isDestructive
+            icon="trash-outline"
+            title={t('deleteAll.title')}
+            onPress={() => navigation.navigate('DeleteAll')}
+          />
         </SettingsGroup>
         <AppText variant="small" color="textSecondary" align="center" style={styles.version}>
           {t('settings.version', { version: Constants.expoConfig?.version })}

@@ -28,8 +28,18 @@ export function TimeSheet({ initialTime, onSelect }: TimeSheetProps): ReactEleme
   return (
     <>
       <SheetHeader title={t('settings.reminderTime')} />
-      <NumberGrid label={t('settings.hour')} values={HOURS} selectedValue={hour} onSelect={setHour} />
-      <NumberGrid label={t('settings.minute')} values={MINUTES} selectedValue={minute} onSelect={setMinute} />
+      <NumberGrid
+        label={t('settings.hour')}
+        values={HOURS}
+        selectedValue={hour}
+        onSelect={setHour}
+      />
+      <NumberGrid
+        label={t('settings.minute')}
+        values={MINUTES}
+        selectedValue={minute}
+        onSelect={setMinute}
+      />
       <Button label={t('settings.remindAt', { time })} onPress={() => onSelect(time)} />
     </>
   );
@@ -47,7 +57,14 @@ function NumberGrid({ label, values, selectedValue, onSelect }: NumberGridProps)
     <Field label={label}>
       <Row wrap role="radiogroup" aria-label={label}>
         {values.map((value) => (
-          <GridCell key={value} label={value} accessibilityLabel={`${label} ${value}`} columnCount={6} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
+          <GridCell
+            key={value}
+            label={value}
+            accessibilityLabel={`${label} ${value}`}
+            columnCount={6}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
         ))}
       </Row>
     </Field>

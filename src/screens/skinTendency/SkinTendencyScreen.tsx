@@ -31,7 +31,10 @@ export function SkinTendencyScreen(): ReactElement {
   }, [records]);
 
   return (
-    <Screen header={<StackHeader title={t('tendency.title')} />} footer={<AnalysisControls reviewCount={reviewCount} />}>
+    <Screen
+      header={<StackHeader title={t('tendency.title')} />}
+      footer={<AnalysisControls reviewCount={reviewCount} />}
+    >
       <ScrollPage>
         <Banner tone="accent" icon="information-circle" message={t('tendency.disclaimer')} />
         {averageLevels && (
@@ -53,7 +56,11 @@ export function SkinTendencyScreen(): ReactElement {
           </Card>
         )}
         {!analysis && !averageLevels && (
-          <StateLayout artwork={<IconArtwork icon="sparkles" />} title={t('tendency.emptyTitle')} message={t('tendency.emptyMessage')} />
+          <StateLayout
+            artwork={<IconArtwork icon="sparkles" />}
+            title={t('tendency.emptyTitle')}
+            message={t('tendency.emptyMessage')}
+          />
         )}
       </ScrollPage>
     </Screen>
@@ -66,7 +73,9 @@ function AnalysisControls({ reviewCount }: { reviewCount: number }): ReactElemen
   const { isAnalysing, failureMessage, analyseRecords } = useSkinAnalysis();
   // A free user reaches the Paywall before the review threshold applies.
   const needsReviews = isPremium && reviewCount < MIN_ANALYSIS_REVIEW_COUNT;
-  const thresholdHint = needsReviews ? t('tendency.needsReviews', { count: MIN_ANALYSIS_REVIEW_COUNT }) : null;
+  const thresholdHint = needsReviews
+    ? t('tendency.needsReviews', { count: MIN_ANALYSIS_REVIEW_COUNT })
+    : null;
   const disabledHint = useAiAccess().disabledHint ?? thresholdHint;
   const hint = isAnalysing ? t('tendency.analysing') : disabledHint;
   return (

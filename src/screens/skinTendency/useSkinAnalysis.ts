@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildAnalysisRequest, MIN_ANALYSIS_REVIEW_COUNT, selectAnalysisRecords } from '@/api/analysisRequest';
+import {
+  buildAnalysisRequest,
+  MIN_ANALYSIS_REVIEW_COUNT,
+  selectAnalysisRecords,
+} from '@/api/analysisRequest';
 import { useAnalysisMutation } from '@/api/queries/ai';
 import { useAiAccess } from '@/components/domain/useAiAccess';
 import { useAction } from '@/hooks/useAction';
@@ -31,7 +35,8 @@ export function useSkinAnalysis(): SkinAnalysis {
     if (reviewCount < MIN_ANALYSIS_REVIEW_COUNT || !(await requireConsent())) return;
 
     const result = await mutation.mutateAsync(buildAnalysisRequest(records, today));
-    if (result.kind === 'ok') await analysis.getState().saveAnalysis({ text: result.data.text, reviewCount });
+    if (result.kind === 'ok')
+      await analysis.getState().saveAnalysis({ text: result.data.text, reviewCount });
   }
 
   function getFailureMessage(): string | null {

@@ -17,7 +17,11 @@ interface DateFieldProps extends DateSheetOptions {
 }
 
 /** Shares the width of a row with its siblings. */
-export function DateField({ icon = 'calendar-outline', error, ...sheetOptions }: DateFieldProps): ReactElement {
+export function DateField({
+  icon = 'calendar-outline',
+  error,
+  ...sheetOptions
+}: DateFieldProps): ReactElement {
   const boxStyles = useFieldBoxStyles();
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();

@@ -25,7 +25,11 @@ interface DatePickerProps {
   onSelect: (date: CalendarDate) => void;
 }
 
-export function DatePicker({ selectedDate, allowsFuture, onSelect }: DatePickerProps): ReactElement {
+export function DatePicker({
+  selectedDate,
+  allowsFuture,
+  onSelect,
+}: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatMonth } = useDateFormat();
   const today = useToday();
@@ -56,7 +60,11 @@ export function DatePicker({ selectedDate, allowsFuture, onSelect }: DatePickerP
           label={t('date.previousMonth')}
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
-        <Touchable accessibilityHint={t('date.chooseMonth')} onPress={() => setIsPickingMonth(true)} style={styles.monthButton}>
+        <Touchable
+          accessibilityHint={t('date.chooseMonth')}
+          onPress={() => setIsPickingMonth(true)}
+          style={styles.monthButton}
+        >
           <AppText variant="heading">{formatMonth(month)}</AppText>
           <Icon name="chevron-down" size={16} color="accent" />
         </Touchable>
@@ -70,28 +78,37 @@ export function DatePicker({ selectedDate, allowsFuture, onSelect }: DatePickerP
       </Row>
       <Row aria-hidden>
         {weekdayNames.map((name) => (
-          <AppText key={name} variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE} style={styles.column}>
+          <AppText
+            key={name}
+            variant="small"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+            style={styles.column}
+          >
             {name}
           </AppText>
         ))}
       </Row>
       <Row wrap style={styles.grid}>
-        {weeks.flat().map((date, index) =>
-          date === null ? (
-            <View key={index} style={styles.column} />
-          ) : (
-            <GridCell
-              key={date}
-              label={String(getDayOfMonth(date))}
-              accessibilityLabel={formatDate(date, 'long')}
-              columnCount={COLUMN_COUNT}
-              isSelected={date === selectedDate}
-              isCurrent={date === today}
-              disabled={!allowsFuture && date > today}
-              onPress={() => onSelect(date)}
-            />
-          ),
-        )}
+        {weeks
+          .flat()
+          .map((date, index) =>
+            date === null ? (
+              <View key={index} style={styles.column} />
+            ) : (
+              <GridCell
+                key={date}
+                label={String(getDayOfMonth(date))}
+                accessibilityLabel={formatDate(date, 'long')}
+                columnCount={COLUMN_COUNT}
+                isSelected={date === selectedDate}
+                isCurrent={date === today}
+                disabled={!allowsFuture && date > today}
+                onPress={() => onSelect(date)}
+              />
+            ),
+          )}
       </Row>
     </Column>
   );

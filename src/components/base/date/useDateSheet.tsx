@@ -27,7 +27,12 @@ export function useDateSheet(): (options: DateSheetOptions) => Promise<void> {
         <SheetHeader title={label} />
         <DatePicker selectedDate={value} allowsFuture={allowsFuture} onSelect={close} />
         <ChipGroup>
-          <Chip tone="accent" icon="today-outline" label={t('date.today')} onPress={() => close(today)} />
+          <Chip
+            tone="accent"
+            icon="today-outline"
+            label={t('date.today')}
+            onPress={() => close(today)}
+          />
           {onClear && value !== null && (
             <Chip tone="neutral" icon="close" label={t('date.clear')} onPress={() => close(null)} />
           )}

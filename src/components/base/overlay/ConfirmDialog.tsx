@@ -25,7 +25,8 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const showOverlay = useOverlay();
   return useCallback(
     async (options) =>
-      (await showOverlay<boolean>((close) => <ConfirmDialog {...options} onAnswer={close} />)) ?? false,
+      (await showOverlay<boolean>((close) => <ConfirmDialog {...options} onAnswer={close} />)) ??
+      false,
     [showOverlay],
   );
 }
@@ -64,7 +65,11 @@ function ConfirmDialog({
               label={confirmLabel}
               onPress={() => onAnswer(true)}
             />
-            <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={() => onAnswer(false)} />
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => onAnswer(false)}
+            />
           </Column>
         </Column>
       </ScrollView>
@@ -74,6 +79,11 @@ function ConfirmDialog({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  page: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xxl, paddingVertical: 64 },
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xxl,
+    paddingVertical: 64,
+  },
   dialog: { padding: SPACING.xxl, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
 }));

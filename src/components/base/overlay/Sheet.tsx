@@ -4,7 +4,16 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,7 +87,13 @@ function Sheet<Result>({ render, onClosed }: SheetProps<Result>): ReactElement {
   );
 }
 
-export function SheetHeader({ title, subtitle }: { title: string; subtitle?: string }): ReactElement {
+export function SheetHeader({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle?: string;
+}): ReactElement {
   const styles = useStyles();
   const cancelSheet = use(CancelContext);
   const { t } = useTranslation();
