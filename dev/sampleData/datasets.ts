@@ -110,7 +110,7 @@ export function buildLongNameDataset(today: CalendarDate): Dataset {
 export function buildGeneratedDataset(productCount: number, today: CalendarDate): Dataset {
   return {
     ...EMPTY_DATASET,
-    records: generateRecords(productCount, { today }),
+    records: generateRecords(productCount, 1, today),
     rules: buildRules(),
   };
 }

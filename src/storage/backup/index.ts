@@ -1,2 +1,2 @@
-export { type BackupCounts, stageBackup, type StagedBackup } from './stageBackup';
+export { stageBackup, type StagedBackup } from './stageBackup';
 export { writeBackup } from './writeBackup';

@@ -7,22 +7,15 @@ import type { PhotoService } from '@/services/photos';
 import type { ProductRecord } from '@/types/records';
 
 import { DataError } from '../dataError';
-import { listPhotoUris } from '../dataset';
+import { countDataset, type DatasetCounts } from '../datasetCounts';
 import { deleteUnreferencedPhotos } from '../photoCleanup';
 import { type ProgressListener, scaleProgress } from '../progress';
 import { parseBackup } from './parseBackup';
 import { type BackupContents, validateBackup } from './validateBackup';
 
-export interface BackupCounts {
-  productCount: number;
-  reviewCount: number;
-  ruleCount: number;
-  photoCount: number;
-}
-
 /** A validated backup. Its photos are already files, which no stored record references yet. */
 export interface StagedBackup extends BackupContents {
-  counts: BackupCounts;
+  counts: DatasetCounts;
 }
 
 const PARSING_PROGRESS_SHARE = 0.8;
@@ -58,15 +51,6 @@ function attachPhoto(record: ProductRecord, stagedPhotos: StagedPhotos): Product
     });
   }
   return { ...record, product: { ...product, photoUri: photoUri ?? null } };
-}
-
-function countContents({ records, rules }: BackupContents): BackupCounts {
-  return {
-    productCount: records.length,
-    reviewCount: records.reduce((count, { reviews }) => count + reviews.length, 0),
-    ruleCount: rules.length,
-    photoCount: listPhotoUris(records).length,
-  };
 }
 
 /** Reads, validates and closes `file`. A rejection leaves no photo file behind. */
@@ -106,7 +90,7 @@ export async function stageBackup(
       scaleProgress(onProgress, PARSING_PROGRESS_SHARE, 1),
     );
     records = contents.records.map((record) => attachPhoto(record, stagedPhotos));
-    return { ...contents, records, counts: countContents({ ...contents, records }) };
+    return { ...contents, records, counts: countDataset({ ...contents, records }) };
   } finally {
     await attemptCleanup(() => file.close());
     await deleteUnreferencedPhotos(photos, [...stagedPhotos.values()], records);
