@@ -1,10 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { StackHeader } from './Header';
-import { useConfirm } from './overlay/ConfirmDialog';
 import { Screen } from './Screen';
 import { ScrollPage } from './ScrollPage';
 
@@ -33,41 +31,4 @@ export function FormScreen({
       <ScrollPage layout={layout}>{children}</ScrollPage>
     </Screen>
   );
-}
-
-interface FormExit {
-  /** True once `exitForm` was called. */
-  isExiting: boolean;
-  /** Leaves without asking. The default navigation goes back. */
-  exitForm: (navigate?: () => void) => void;
-}
-
-/** Asks before the user leaves a form that `hasChanges`. */
-export function useFormExit(hasChanges: boolean): FormExit {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
-
-  usePreventRemove(hasChanges && exit === null, async ({ data }) => {
-    const shouldDiscard = await confirm({
-      icon: 'create-outline',
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keepEditing'),
-      isDestructive: true,
-    });
-    if (shouldDiscard) navigation.dispatch(data.action);
-  });
-
-  // Navigation waits for the render that lifts the guard.
-  useEffect(() => {
-    exit?.navigate();
-  }, [exit]);
-
-  return {
-    isExiting: exit !== null,
-    exitForm: (navigate = navigation.goBack) => setExit({ navigate }),
-  };
 }

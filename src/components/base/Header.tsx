@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, FIXED_SHAPE_FONT_SCALE, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
+import { CountCaption } from './CountCaption';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
@@ -34,9 +35,7 @@ export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps
       <Row gap="sm">
         <Column fill>
           {typeof title === 'string' ? <TabTitle>{title}</TabTitle> : title}
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
+          <CountCaption>{subtitle}</CountCaption>
         </Column>
         {actions}
       </Row>

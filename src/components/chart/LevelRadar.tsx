@@ -10,7 +10,7 @@ import { ASPECTS, MAX_LEVEL, type Aspect, type Levels } from '@/types/records';
 
 const CHART_SIZE = 256;
 const CENTER = CHART_SIZE / 2;
-const OUTER_RADIUS = 80;
+const OUTER_RADIUS = 74;
 /** Level 0 lies on a small ring, so that a calm record still has a shape. */
 const INNER_RADIUS = 14;
 const LABEL_RADIUS = 110;

@@ -1,7 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { useTheme } from '@/theme';
 import type { Category } from '@/types/records';
 
@@ -12,18 +11,17 @@ const SPARKLE_PATH = 'M0 -11Q2 -2 11 0Q2 2 0 11Q-2 2 -11 0Q-2 -2 0 -11z';
 interface ShelfArtworkProps {
   /** The two products beside the jar. */
   categories?: [Category, Category];
-  isSmall?: boolean;
+  width?: number;
 }
 
 export function ShelfArtwork({
   categories = ['toner', 'serum'],
-  isSmall,
+  width = 240,
 }: ShelfArtworkProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
-  const scale = useIsCompact() || isSmall ? 0.68 : 1;
   return (
-    <Svg width={240 * scale} height={188 * scale} viewBox="0 0 240 188">
+    <Svg width={width} height={(width * 188) / 240} viewBox="0 0 240 188">
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
           <Stop offset={0} stopColor={colors.softStart} />

@@ -48,17 +48,13 @@ export function CalendarScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      header={<CalendarHeader month={month} rows={rows} onSelectMonth={selectMonth} />}
-      footer={
-        rows.length > 0 && (
-          <DayCard records={records} date={selectedDate} onSelectDate={setPinnedDate} />
-        )
-      }
-    >
+    <Screen header={<CalendarHeader month={month} rows={rows} onSelectMonth={selectMonth} />}>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.page}>
           {renderContent()}
+          {rows.length > 0 && (
+            <DayCard records={records} date={selectedDate} onSelectDate={setPinnedDate} />
+          )}
         </View>
       </GestureDetector>
     </Screen>

@@ -38,7 +38,8 @@ export function DayCard({ records, date, onSelectDate }: DayCardProps): ReactEle
     [records, date, today],
   );
   const reaction = findWorstReaction(reviews.map(({ review }) => review));
-  const nearestChange = changes.at(0);
+  // A recent start says more about a reaction than a stop does.
+  const nearestChange = changes.find(({ kind }) => kind === 'started') ?? changes.at(0);
   const inUseText = t('collection.inUseCount', { count: productsInUse.length });
   return (
     <Gradient variant="soft" style={styles.card}>
@@ -74,6 +75,12 @@ export function DayCard({ records, date, onSelectDate }: DayCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
   summary: { flex: 1, gap: 2, paddingVertical: SPACING.md },
 });

@@ -54,7 +54,7 @@ export function Timeline({ rows, selectedDate, onSelectDate }: TimelineProps): R
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexShrink: 1, gap: 0, margin: SPACING.lg, marginBottom: SPACING.xs, padding: 0 },
+  card: { flexShrink: 1, gap: 0, margin: SPACING.lg, marginBottom: SPACING.md, padding: 0 },
   axis: { marginHorizontal: SPACING.lg, marginTop: SPACING.xs },
   list: { flexGrow: 0 },
   selection: {

@@ -43,7 +43,7 @@ export function NoResults({ filter, query, onShowAll }: NoResultsProps): ReactEl
         cause === 'search' ? (
           <IconArtwork icon="search" />
         ) : (
-          <ShelfArtwork isSmall categories={['cleanser', 'sunscreen']} />
+          <ShelfArtwork width={180} categories={['cleanser', 'sunscreen']} />
         )
       }
       title={t(`collection.noResults.${cause}.title`)}

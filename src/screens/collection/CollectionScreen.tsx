@@ -10,8 +10,8 @@ import { useProductStore, useToday } from '@/hooks/useStores';
 import { filterByStatus, searchRecords, sortRecords } from '@/lib/collection';
 import type { ProductRecord } from '@/types/records';
 
-import { CollectionHeader, DEFAULT_VIEW } from './CollectionHeader';
 import { EmptyCollection, NoResults } from './CollectionEmptyStates';
+import { CollectionHeader, DEFAULT_VIEW } from './CollectionHeader';
 import { ProductCard } from './ProductCard';
 
 export function CollectionScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { AppText } from '@/components/base/AppText';
 import { Column } from '@/components/base/Layout';
 import { Touchable } from '@/components/base/Touchable';
 import { ProductThumbnail } from '@/components/domain/ProductThumbnail';
-import { ReactionTag } from '@/components/domain/ReactionTag';
+import { useReviewText } from '@/hooks/useReviewText';
 import { useToday } from '@/hooks/useStores';
 import { countUseDays } from '@/lib/periods';
 import { calculateScore, findWorstReaction } from '@/lib/reviews';
@@ -22,6 +22,7 @@ interface ProductColumnProps {
 /** The score is above the name so that both scores line up whatever the names' lengths. */
 export function ProductColumn({ record, averageLevels }: ProductColumnProps): ReactElement {
   const { t } = useTranslation();
+  const { describeDatedReaction } = useReviewText();
   const navigation = useNavigation();
   const { product, periods, reviews } = record;
   const useDayCount = countUseDays(periods, useToday());
@@ -47,8 +48,12 @@ export function ProductColumn({ record, averageLevels }: ProductColumnProps): Re
         <AppText variant="small" color="textSecondary" align="center">
           {t('compare.useDays', { count: useDayCount })}
         </AppText>
+        {worstReaction && (
+          <AppText variant="smallStrong" color="danger" align="center">
+            {describeDatedReaction(worstReaction)}
+          </AppText>
+        )}
       </Column>
-      {worstReaction && <ReactionTag reaction={worstReaction} />}
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ export const CompatibilityCard = memo(function CompatibilityCard({
       >
         <Row gap="md" style={styles.summary}>
           {!isCompact && <ProductThumbnail product={product} size={46} />}
-          <Column fill>
+          <Column fill justify="center" style={styles.names}>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {product.name}
             </AppText>
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedCard: { borderColor: colors.accent },
   content: { gap: SPACING.md, padding: SPACING.md },
   summary: { alignItems: 'flex-start', paddingLeft: 34 },
+  names: { alignSelf: 'stretch' },
   checkbox: {
     position: 'absolute',
     top: 0,

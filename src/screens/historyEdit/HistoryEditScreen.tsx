@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
 import { Chip } from '@/components/base/Chip';
-import { FormScreen, useFormExit } from '@/components/base/FormScreen';
+import { FormScreen } from '@/components/base/FormScreen';
 import { Row } from '@/components/base/Layout';
 import { Note } from '@/components/base/Note';
+import { useFormActions } from '@/components/base/useFormActions';
 import { MissingRecordScreen } from '@/components/state/MissingRecordScreen';
-import { useAction } from '@/hooks/useAction';
 import { useRecord } from '@/hooks/useRecords';
 import { useProductStore, useToastStore, useToday } from '@/hooks/useStores';
 import {
@@ -35,8 +35,7 @@ function HistoryForm({ record }: { record: ProductRecord }): ReactElement {
   const replacePeriods = useProductStore((state) => state.replacePeriods);
   const showToast = useToastStore((state) => state.showToast);
   const [periods, setPeriods] = useState<Period[]>(record.periods);
-  const { isExiting, exitForm } = useFormExit(periods !== record.periods);
-  const { isRunning, runAction } = useAction();
+  const { isSaving, runWrite, exitForm } = useFormActions(periods !== record.periods);
   const errors = [
     ...findOrderErrors(periods),
     ...findFutureDateErrors(periods, record.periods, today),
@@ -53,8 +52,8 @@ function HistoryForm({ record }: { record: ProductRecord }): ReactElement {
     <FormScreen
       layout="cards"
       title={t('history.title')}
-      isSaving={isRunning || isExiting}
-      onSave={() => runAction(saveHistory)}
+      isSaving={isSaving}
+      onSave={() => runWrite(saveHistory)}
     >
       <Button
         variant="text"

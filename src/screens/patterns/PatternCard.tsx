@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Chip } from '@/components/base/Chip';
+import { CountCaption } from '@/components/base/CountCaption';
 import { Column, Row } from '@/components/base/Layout';
 import { Tag } from '@/components/base/Tag';
 import { MATCH_APPEARANCES } from '@/components/domain/matchAppearance';
@@ -100,9 +101,9 @@ function OutcomeCount({ outcome, productIds, totalCount }: OutcomeCountProps): R
   return (
     <Column gap="xs">
       <Row wrap gap="xs" justify="space-between">
-        <AppText variant="captionStrong">
+        <CountCaption>
           {t(`patterns.count.${outcome}`, { productCount: productIds.length, totalCount })}
-        </AppText>
+        </CountCaption>
         <Row gap="xs">
           {Array.from({ length: dotCount }, (_, index) => (
             <View

@@ -57,7 +57,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     >
       <ScrollPage layout="form">
         <Column align="center" gap="xs">
-          <ShelfArtwork isSmall />
+          <ShelfArtwork width={140} />
           <AppText role="heading" variant="title" align="center">
             {t('paywall.title')}
           </AppText>

@@ -6,17 +6,17 @@ import { AppText } from '@/components/base/AppText';
 import { Figures } from '@/components/base/Figures';
 import { HeaderPanel } from '@/components/base/Header';
 import { Column, Row } from '@/components/base/Layout';
-import { TagGroup } from '@/components/base/Tag';
+import { Tag, TagGroup } from '@/components/base/Tag';
 import { Touchable } from '@/components/base/Touchable';
 import { ScoreRing } from '@/components/chart/ScoreRing';
 import { ProductByline } from '@/components/domain/ProductByline';
 import { ProductThumbnail } from '@/components/domain/ProductThumbnail';
-import { ReactionTag } from '@/components/domain/ReactionTag';
 import { ReminderTag } from '@/components/domain/ReminderTag';
 import { StatusTag } from '@/components/domain/StatusTag';
 import { usePhotoViewer } from '@/components/domain/usePhotoViewer';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useReviewText } from '@/hooks/useReviewText';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useStores';
 import { countSpanDays, countUseDays, getCurrentStatus } from '@/lib/periods';
@@ -27,6 +27,7 @@ import type { ProductRecord } from '@/types/records';
 export function ProductSummary({ record }: { record: ProductRecord }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { describeDatedReaction } = useReviewText();
   const { formatDate } = useDateFormat();
   const { photos } = useServices();
   const viewPhoto = usePhotoViewer();
@@ -60,7 +61,9 @@ export function ProductSummary({ record }: { record: ProductRecord }): ReactElem
       </Row>
       {(worstReaction || reminderDate) && (
         <TagGroup>
-          {worstReaction && <ReactionTag reaction={worstReaction} />}
+          {worstReaction && (
+            <Tag tone="danger" icon="alert-circle" label={describeDatedReaction(worstReaction)} />
+          )}
           {reminderDate && <ReminderTag reminderDate={reminderDate} />}
         </TagGroup>
       )}

@@ -3,10 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
 import { Note } from '@/components/base/Note';
-import { SheetHeader } from '@/components/base/overlay/Sheet';
+import { SheetHeader, useSheet } from '@/components/base/overlay/Sheet';
 import { describeReport, MatchList } from '@/components/domain/MatchList';
-import type { LabelReport } from '@/lib/ingredients';
+import { useRuleIndex } from '@/hooks/useRuleIndex';
+import { checkProductLabel, type LabelReport } from '@/lib/ingredients';
 import type { Product } from '@/types/records';
+
+/** Returns a function that shows what a saved product matched, if it matched anything. */
+export function useMatchSheet(): (product: Product) => Promise<void> {
+  const ruleIndex = useRuleIndex();
+  const showSheet = useSheet();
+  return async (product) => {
+    const report = checkProductLabel(product, ruleIndex);
+    if (!report.entryMatches.some(Boolean) && !report.unitemisedFragrance) return;
+    await showSheet((close) => <MatchSheet product={product} report={report} onClose={close} />);
+  };
+}
 
 interface MatchSheetProps {
   product: Product;
@@ -14,7 +26,7 @@ interface MatchSheetProps {
   onClose: () => void;
 }
 
-export function MatchSheet({ product, report, onClose }: MatchSheetProps): ReactElement {
+function MatchSheet({ product, report, onClose }: MatchSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>

@@ -44,13 +44,23 @@ export function PhotoField({ form, savedPhotoUri }: PhotoFieldProps): ReactEleme
     >
       <Thumbnail category={category} size={80} imageUri={imageUri} />
       <Gradient variant="brand" style={styles.badge}>
-        <Icon name={isPremium ? 'camera' : 'lock-closed'} size={15} color="onBrand" />
+        <Icon name="camera" size={15} color="onBrand" />
+        {!isPremium && <Icon name="lock-closed" size={11} color="onBrand" />}
       </Gradient>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: SPACING.md, marginRight: SPACING.xs },
-  badge: { position: 'absolute', right: -6, bottom: -6, padding: 7, borderRadius: RADIUS.pill },
+  field: { marginTop: SPACING.lg, marginRight: SPACING.xs },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    padding: 7,
+    borderRadius: RADIUS.pill,
+  },
 });

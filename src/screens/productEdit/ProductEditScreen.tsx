@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, useFormExit } from '@/components/base/FormScreen';
+import { FormScreen } from '@/components/base/FormScreen';
 import { FormTextField } from '@/components/base/FormTextField';
-import { useAction } from '@/hooks/useAction';
+import { useFormActions } from '@/components/base/useFormActions';
 import { useRecord } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -13,6 +13,7 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { CategoryPicker } from './CategoryPicker';
 import { DatesSection } from './DatesSection';
 import { IngredientsSection } from './IngredientsSection';
+import { useMatchSheet } from './MatchSheet';
 import { NameSection } from './NameSection';
 import { buildDefaultValues, buildProductSchema, type ProductFormValues } from './productForm';
 import { useSaveProduct } from './useSaveProduct';
@@ -28,23 +29,26 @@ export function ProductEditScreen({
     resolver: yupResolver(buildProductSchema(t)),
     defaultValues: buildDefaultValues(record, route.params, useToday()),
   });
-  const { isExiting, exitForm } = useFormExit(form.formState.isDirty);
-  const { isRunning, runAction } = useAction();
+  const { isSaving, runWrite, exitForm } = useFormActions(form.formState.isDirty);
   const saveProduct = useSaveProduct(productId);
+  const showMatches = useMatchSheet();
 
   async function submitForm(values: ProductFormValues): Promise<void> {
     const product = await saveProduct(values);
     if (!product) return;
-    if (productId) exitForm();
-    else exitForm(() => navigation.replace('ProductDetail', { productId: product.id }));
+    exitForm(async () => {
+      await showMatches(product);
+      if (productId) navigation.goBack();
+      else navigation.replace('ProductDetail', { productId: product.id });
+    });
   }
 
   return (
     <FormScreen
       layout="form"
       title={productId ? t('product.editTitle') : t('product.newTitle')}
-      isSaving={isRunning || isExiting}
-      onSave={() => runAction(form.handleSubmit(submitForm))}
+      isSaving={isSaving}
+      onSave={() => runWrite(form.handleSubmit(submitForm))}
     >
       <NameSection form={form} savedPhotoUri={record?.product.photoUri ?? null} />
       <FormTextField

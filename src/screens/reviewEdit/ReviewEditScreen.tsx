@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
-import { FormScreen, useFormExit } from '@/components/base/FormScreen';
+import { FormScreen } from '@/components/base/FormScreen';
 import { FormTextField } from '@/components/base/FormTextField';
 import { Column } from '@/components/base/Layout';
 import { useConfirm } from '@/components/base/overlay/ConfirmDialog';
 import { Segments } from '@/components/base/Segments';
+import { useFormActions } from '@/components/base/useFormActions';
 import { MissingRecordScreen } from '@/components/state/MissingRecordScreen';
-import { useAction } from '@/hooks/useAction';
 import { useRecord } from '@/hooks/useRecords';
 import { useStores, useToday } from '@/hooks/useStores';
 import { MAX_MEMO_LENGTH } from '@/lib/limits';
@@ -35,8 +35,7 @@ export function ReviewEditScreen({ route }: StackScreenProps<'ReviewEdit'>): Rea
     resolver: yupResolver(buildReviewSchema(t)),
     defaultValues: buildDefaultValues(review, useToday()),
   });
-  const { isExiting, exitForm } = useFormExit(formState.isDirty);
-  const { isRunning, runAction } = useAction();
+  const { isSaving, runWrite, exitForm } = useFormActions(formState.isDirty);
   if (!record) return <MissingRecordScreen />;
 
   async function saveReview(values: ReviewInput): Promise<void> {
@@ -54,7 +53,7 @@ export function ReviewEditScreen({ route }: StackScreenProps<'ReviewEdit'>): Rea
       isDestructive: true,
     });
     if (!shouldDelete) return;
-    await runAction(async () => {
+    await runWrite(async () => {
       await products.getState().deleteReview(productId, savedReviewId);
       exitForm();
     });
@@ -64,8 +63,8 @@ export function ReviewEditScreen({ route }: StackScreenProps<'ReviewEdit'>): Rea
     <FormScreen
       layout="cards"
       title={reviewId ? t('review.editTitle') : t('review.newTitle')}
-      isSaving={isRunning || isExiting}
-      onSave={() => runAction(handleSubmit(saveReview))}
+      isSaving={isSaving}
+      onSave={() => runWrite(handleSubmit(saveReview))}
     >
       <ReviewHeader control={control} record={record} />
       <Card>

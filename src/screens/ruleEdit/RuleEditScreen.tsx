@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen, useFormExit } from '@/components/base/FormScreen';
+import { FormScreen } from '@/components/base/FormScreen';
 import { FormTextField } from '@/components/base/FormTextField';
 import { useConfirm } from '@/components/base/overlay/ConfirmDialog';
 import { Segments } from '@/components/base/Segments';
-import { useAction } from '@/hooks/useAction';
+import { useFormActions } from '@/components/base/useFormActions';
 import { useRuleStore } from '@/hooks/useStores';
 import { findDuplicateRule, splitAliases } from '@/lib/ingredients';
 import { MAX_RULE_NOTE_LENGTH } from '@/lib/limits';
@@ -31,8 +31,7 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
       kind,
     ),
   });
-  const { isExiting, exitForm } = useFormExit(formState.isDirty);
-  const { isRunning, runAction } = useAction();
+  const { isSaving, runWrite, exitForm } = useFormActions(formState.isDirty);
 
   async function saveAndExit(input: RuleInput, savedRuleId: string | undefined): Promise<void> {
     await saveRule(input, savedRuleId);
@@ -76,8 +75,8 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
     <FormScreen
       layout="form"
       title={ruleId ? t('rule.editTitle') : t('rule.newTitle')}
-      isSaving={isRunning || isExiting}
-      onSave={() => runAction(handleSubmit(submitForm))}
+      isSaving={isSaving}
+      onSave={() => runWrite(handleSubmit(submitForm))}
     >
       <Controller
         control={control}

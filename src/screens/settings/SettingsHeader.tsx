@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/base/AppText';
 import { Gradient } from '@/components/base/Gradient';
 import { TabTitle } from '@/components/base/Header';
-import { IconTile } from '@/components/base/IconTile';
 import { Column } from '@/components/base/Layout';
+import { ShelfArtwork } from '@/components/domain/ShelfArtwork';
 import { SPACING } from '@/theme';
 
 export function SettingsHeader(): ReactElement {
@@ -21,7 +21,7 @@ export function SettingsHeader(): ReactElement {
           {t('settings.subtitle')}
         </AppText>
       </Column>
-      <IconTile tone="brand" icon="water" />
+      <ShelfArtwork width={76} />
     </Gradient>
   );
 }

@@ -4,8 +4,8 @@ import { useToday } from '@/hooks/useStores';
 import type { CalendarDate } from '@/types/records';
 
 import { Chip, ChipGroup } from '../Chip';
-import { SheetHeader, useSheet } from '../overlay/Sheet';
 import { DatePicker } from './DatePicker';
+import { SheetHeader, useSheet } from '../overlay/Sheet';
 
 export interface DateSheetOptions {
   label: string;

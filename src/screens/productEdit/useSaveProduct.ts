@@ -1,14 +1,10 @@
-import { useSheet } from '@/components/base/overlay/Sheet';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { usePremiumGate } from '@/hooks/usePremiumGate';
-import { useRuleIndex } from '@/hooks/useRuleIndex';
 import { useStores } from '@/hooks/useStores';
-import { checkProductLabel } from '@/lib/ingredients';
 import { createInitialPeriods } from '@/lib/periods';
 import { playSaveHaptic } from '@/services/haptics';
 import type { Product } from '@/types/records';
 
-import { MatchSheet } from './MatchSheet';
 import type { ProductFormValues } from './productForm';
 
 /** The returned function resolves with null if the user leaves the Paywall without premium. */
@@ -16,8 +12,6 @@ export function useSaveProduct(
   productId: string | undefined,
 ): (values: ProductFormValues) => Promise<Product | null> {
   const { products } = useStores();
-  const ruleIndex = useRuleIndex();
-  const showSheet = useSheet();
   const { requireProductCapacity } = usePremiumGate();
   const { requestPermissionOnce } = useNotificationPermission();
 
@@ -30,11 +24,6 @@ export function useSaveProduct(
       : await createProduct(input, createInitialPeriods(status, startDate, useStartDate));
     playSaveHaptic();
     if (product.reminderDate) await requestPermissionOnce();
-
-    const report = checkProductLabel(product, ruleIndex);
-    if (report.entryMatches.some(Boolean) || report.unitemisedFragrance) {
-      await showSheet((close) => <MatchSheet product={product} report={report} onClose={close} />);
-    }
     return product;
   };
 }
