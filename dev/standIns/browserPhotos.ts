@@ -1,12 +1,10 @@
-import { fromByteArray } from 'base64-js';
-
 import { encodeScaledJpeg, pickLibraryImage } from '@/services/images';
 import type { PhotoService } from '@/services/photos';
 import { createPhotoUri, PHOTO_DIRECTORY } from '@/storage/photoUri';
 
-async function writePhoto(bytes: Uint8Array): Promise<string> {
+async function writePhotoBase64(base64: string): Promise<string> {
   const photoUri = createPhotoUri();
-  localStorage.setItem(photoUri, fromByteArray(bytes));
+  localStorage.setItem(photoUri, base64);
   return photoUri;
 }
 
@@ -34,9 +32,12 @@ export function createBrowserPhotos(): PhotoService {
     clearDraftPhotos: async () => draftUris.forEach(discardDraftPhoto),
     async saveDraftPhoto(draftUri) {
       const response = await fetch(draftUri);
-      return writePhoto(new Uint8Array(await response.arrayBuffer()));
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      return writePhotoBase64(
+        btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')),
+      );
     },
-    writePhoto,
+    writePhotoBase64,
     readPhotoBase64: async (photoUri) => localStorage.getItem(photoUri),
     deletePhoto: async (photoUri) => localStorage.removeItem(photoUri),
     listPhotos: async () =>

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'node:buffer';
 
 import type { PhotoService } from '@/services/photos';
 import { createId } from '@/storage/createId';
@@ -29,7 +29,7 @@ export function createMemoryPhotos({ onOperation }: StandInOptions = {}): Memory
   return {
     storedFiles,
     draftFiles,
-    writePhoto,
+    writePhotoBase64: (base64) => writePhoto(new Uint8Array(Buffer.from(base64, 'base64'))),
     pickFromLibrary: async () => `file:///cache/picked/${createId()}.heic`,
     async createDraftPhoto(sourceUri) {
       const draftUri = `file:///cache/photo-drafts/${createId()}.jpg`;
@@ -51,7 +51,7 @@ export function createMemoryPhotos({ onOperation }: StandInOptions = {}): Memory
     async readPhotoBase64(photoUri) {
       onOperation?.('readPhotoBase64');
       const bytes = storedFiles.get(photoUri);
-      return bytes ? fromByteArray(bytes) : null;
+      return bytes ? Buffer.from(bytes).toString('base64') : null;
     },
     async deletePhoto(photoUri) {
       onOperation?.('deletePhoto');

@@ -69,8 +69,13 @@ describe('stored photos', () => {
     expect(await new File(photos.resolveUri(photoUri)).text()).toBe('jpeg');
   });
 
-  it('reads written bytes as base64', async () => {
-    const photoUri = await photos.writePhoto(Uint8Array.of(0xff, 0xd8, 0xff));
+  it('writes base64 as its decoded bytes', async () => {
+    const file = new File(photos.resolveUri(await photos.writePhotoBase64('/9j/')));
+    expect([...(await file.bytes())]).toEqual([0xff, 0xd8, 0xff]);
+  });
+
+  it('reads a written photo as base64', async () => {
+    const photoUri = await photos.writePhotoBase64('/9j/');
     expect(await photos.readPhotoBase64(photoUri)).toBe('/9j/');
   });
 
@@ -83,8 +88,8 @@ describe('stored photos', () => {
   });
 
   it('lists the photos that remain after a repeated deletion', async () => {
-    const deletedUri = await photos.writePhoto(Uint8Array.of(1));
-    const remainingUri = await photos.writePhoto(Uint8Array.of(2));
+    const deletedUri = await photos.writePhotoBase64('AQ==');
+    const remainingUri = await photos.writePhotoBase64('Ag==');
     await photos.deletePhoto(deletedUri);
     await photos.deletePhoto(deletedUri);
     expect(await photos.listPhotos()).toEqual([remainingUri]);
@@ -95,7 +100,7 @@ describe('stored photos', () => {
       this.create();
       throw new Error('disk full');
     });
-    await expect(photos.writePhoto(Uint8Array.of(1))).rejects.toThrow('disk full');
+    await expect(photos.writePhotoBase64('AQ==')).rejects.toThrow('disk full');
     expect(await photos.listPhotos()).toEqual([]);
   });
 });

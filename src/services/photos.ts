@@ -17,8 +17,8 @@ export interface PhotoService {
   clearDraftPhotos(): Promise<void>;
   /** Copies a draft to a new stored photo and returns its `photoUri`. The draft stays usable. */
   saveDraftPhoto(draftUri: string): Promise<string>;
-  /** Stores `bytes` as a new photo and returns its `photoUri`. */
-  writePhoto(bytes: Uint8Array): Promise<string>;
+  /** Decodes `base64` into a new photo and returns its `photoUri`. */
+  writePhotoBase64(base64: string): Promise<string>;
   /** Resolves to null if the file is missing. */
   readPhotoBase64(photoUri: string): Promise<string | null>;
   /** Succeeds if the file is missing. */
@@ -74,7 +74,8 @@ export function createDevicePhotos(): PhotoService {
     discardDraftPhoto: discardTemporaryFile,
     clearDraftPhotos: async () => deleteIfExists(getDraftDirectory()),
     saveDraftPhoto: (draftUri) => createPhotoFile((file) => new File(draftUri).copy(file)),
-    writePhoto: (bytes) => createPhotoFile((file) => file.write(bytes)),
+    writePhotoBase64: (base64) =>
+      createPhotoFile((file) => file.write(base64, { encoding: 'base64' })),
 
     async readPhotoBase64(photoUri) {
       const file = getPhotoFile(photoUri);

@@ -37,7 +37,7 @@ describe('loadData', () => {
   it('deletes a photo that no record references', async () => {
     const { services } = await launchPopulatedStores();
     const photoUris = await services.photos.listPhotos();
-    await services.photos.writePhoto(Uint8Array.of(1));
+    await services.photos.writePhotoBase64('AQ==');
     await launchStores(services);
     expect(await services.photos.listPhotos()).toEqual(photoUris);
   });

@@ -1,4 +1,3 @@
-import { toByteArray } from 'base64-js';
 import { object, string } from 'yup';
 
 import { attemptCleanup } from '@/lib/cleanup';
@@ -20,7 +19,7 @@ export interface StagedBackup extends BackupContents {
 
 const PARSING_PROGRESS_SHARE = 0.8;
 
-/** base64-js decodes these as zero bits instead of failing. */
+/** The native decoders skip these instead of failing. */
 const NON_BASE64_CHARACTER = /[^A-Za-z0-9+/=]/;
 
 const photoItemSchema = object({
@@ -69,9 +68,7 @@ export async function stageBackup(
       hasInvalidPhotoItem = true;
       return;
     }
-    const photoUri = isBase64(item.base64)
-      ? await photos.writePhoto(toByteArray(item.base64))
-      : null;
+    const photoUri = isBase64(item.base64) ? await photos.writePhotoBase64(item.base64) : null;
     stagedPhotos.set(item.productId, photoUri);
   }
 
