@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '@/appServices';
 
 import { createRecordStores, type RecordStores } from './createRecordStores';
+import { scheduleLabelPreloading } from './labelPreloading';
 import { createNetworkStore, type NetworkState } from './networkStore';
 import { createPremiumStore, type PremiumState } from './premiumStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
@@ -19,8 +20,10 @@ export interface Stores extends RecordStores {
 
 export function createStores(services: Services): Stores {
   const premium = createPremiumStore(services);
+  const recordStores = createRecordStores(services, () => premium.getState().isPremium);
+  scheduleLabelPreloading(recordStores);
   return {
-    ...createRecordStores(services, () => premium.getState().isPremium),
+    ...recordStores,
     network: createNetworkStore(),
     premium,
     reminders: createReminderStore(services),

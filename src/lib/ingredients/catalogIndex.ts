@@ -53,7 +53,7 @@ export const listCatalogRecords = createLazyValue(() => [
   ...CATALOG_INGREDIENTS.map((ingredient) => createRecord({ type: 'ingredient', ingredient })),
 ]);
 
-const getRecordsByKey = createLazyValue(() => {
+export const getRecordsByKey = createLazyValue(() => {
   const recordsByKey = new Map<string, CatalogRecord>();
   for (const record of listCatalogRecords()) {
     record.keys.forEach((key) => recordsByKey.set(key, record));

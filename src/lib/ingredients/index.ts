@@ -26,7 +26,7 @@ export {
 } from './productLabels';
 export { describeName, findDuplicateRule, type NameDescription } from './ruleNames';
 export { matchesIngredientQuery } from './searchIngredients';
-export { type CatalogSuggestion, suggestCatalogNames } from './suggestCatalogNames';
+export { type CatalogSuggestion, preloadCatalog, suggestCatalogNames } from './suggestCatalogNames';
 export { normaliseName } from './text/normaliseName';
 export type { IngredientEntry, MatchableRule, MatchConfidence, RuleMatch } from './types';
 export { splitAliases } from './splitAliases';

@@ -1,5 +1,5 @@
 import { createLazyValue } from '@/lib/memoise';
-import { type CatalogItem, listCatalogRecords } from './catalogIndex';
+import { type CatalogItem, getRecordsByKey, listCatalogRecords } from './catalogIndex';
 import { foldText } from './text/lookupKey';
 
 /** `name` is the spelling that matched the query, in the language that the user typed. */
@@ -17,6 +17,12 @@ const COMPOSING_SUFFIX = /(?<=[\u3041-\u3096ー])[a-zａ-ｚ]{1,2}$|(?<=[가-힣
 const listSearchRecords = createLazyValue(() =>
   listCatalogRecords().map((record) => ({ record, keyText: `,${record.keys.join(',')},` })),
 );
+
+/** Builds the indexes that the first suggestion or match would otherwise wait for. */
+export function preloadCatalog(): void {
+  listSearchRecords();
+  getRecordsByKey();
+}
 
 /** While `날` is being typed the field shows `나`, so an open syllable matches any final consonant. */
 function buildQuerySource(queryKey: string): string {

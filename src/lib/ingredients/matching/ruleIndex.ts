@@ -63,6 +63,7 @@ function createSpellingSearch(
   const catalogIndex = buildFuzzyIndex(catalogKeys);
   const customIndex = buildFuzzyIndex(customKeys);
   return ({ keys, unknownNames }) => {
+    if (unknownNames.length === 0 && customKeys.size === 0) return NONE;
     let similarKeys: readonly string[] = NONE;
     for (let index = 0; index < keys.length; index += 1) {
       const key = keys[index];
@@ -74,8 +75,11 @@ function createSpellingSearch(
   };
 }
 
-/** Indexes immutable rules. All work, including the catalog index, waits for the first match. */
-export function buildRuleIndex(rules: readonly MatchableRule[]): RuleIndex {
+/**
+ * Returns one index per immutable `rules` array, so that all callers share its cached matches. All
+ * work, including the catalog index, waits for the first match.
+ */
+export const buildRuleIndex = memoiseByObject((rules: readonly MatchableRule[]): RuleIndex => {
   const getTargetsByKey = createLazyValue(() => indexTargets(rules));
   const getSpellingSearch = createLazyValue(() => createSpellingSearch(rules));
 
@@ -100,4 +104,4 @@ export function buildRuleIndex(rules: readonly MatchableRule[]): RuleIndex {
   });
 
   return { rules, findKeyTargets, findNameTargets };
-}
+});

@@ -42,14 +42,15 @@ const MAX_PATTERN_COUNT = 5;
 function indexUses(products: readonly PatternProduct[]): Map<string, IngredientUse> {
   const useByKey = new Map<string, IngredientUse>();
   for (const { id, entries, outcome } of products) {
-    for (const entry of entries) {
-      for (const key of entry.name.identityKeys) {
-        let use = useByKey.get(key);
-        if (!use) useByKey.set(key, (use = { entry, reacted: [], tolerated: [] }));
+    entries.forEach((entry) => {
+      const { identityKeys } = entry.name;
+      for (let index = 0; index < identityKeys.length; index += 1) {
+        let use = useByKey.get(identityKeys[index]);
+        if (!use) useByKey.set(identityKeys[index], (use = { entry, reacted: [], tolerated: [] }));
         const productIds = use[outcome];
-        if (productIds[productIds.length - 1] !== id) productIds.push(id);
+        if (productIds.at(-1) !== id) productIds.push(id);
       }
-    }
+    });
   }
   useByKey.delete(toLookupKey(WATER_CATALOG_ID));
   return useByKey;
