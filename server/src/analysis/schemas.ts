@@ -1,20 +1,20 @@
 import { z } from 'zod';
 
-import { categorySchema, ingredientNameSchema } from '../products/schemas.js';
+import { categorySchema } from '../products/schemas.js';
 
 export const MAX_ANALYSIS_BODY_BYTES = 512 * 1024;
 
 const averageLevelSchema = z.number().min(0).max(3);
 
-// The refinement stops at the first invalid name. z.array alone builds an issue for each one, which
-// blocks the event loop on a full-size body.
+function isNameList(value: unknown): boolean {
+  return Array.isArray(value) && value.every((name) => typeof name === 'string' && name.trim());
+}
+
+// The predicate stops at the first invalid name. z.array builds an issue for each one, which blocks
+// the event loop on a full-size body.
 const ingredientNamesSchema = z
-  .array(z.unknown())
-  .refine((names) => names.every((name) => ingredientNameSchema.validate(name)), {
-    error: 'Expected only non-blank strings',
-  })
-  .pipe(z.array(ingredientNameSchema))
-  .meta({ items: { type: 'string', minLength: 1 } });
+  .custom<string[]>(isNameList, 'Expected an array of non-blank strings')
+  .meta({ type: 'array', items: { type: 'string', minLength: 1 } });
 
 const productSummarySchema = z
   .strictObject({

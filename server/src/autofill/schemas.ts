@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { categorySchema, ingredientNameSchema } from '../products/schemas.js';
+import { categorySchema } from '../products/schemas.js';
 
 export const MAX_AUTOFILL_BODY_BYTES = 4 * 1024;
 
@@ -15,7 +15,7 @@ export const autofillResponseSchema = z
   .object({
     category: categorySchema,
     ingredients: z
-      .array(ingredientNameSchema)
+      .array(z.string().trim().min(1))
       .meta({ description: 'In label order. Empty when the model does not know the product.' }),
   })
   .meta({ id: 'AutofillResponse' });

@@ -4,6 +4,4 @@ export const categorySchema = z
   .enum(['cleanser', 'toner', 'serum', 'moisturiser', 'sunscreen', 'base', 'lip', 'eye', 'other'])
   .meta({ id: 'Category' });
 
-export const ingredientNameSchema = z.string().trim().min(1);
-
 export type Category = z.infer<typeof categorySchema>;
