@@ -3,7 +3,7 @@ import type { AnalysisLanguage, AnalysisRequest } from '../src/analysis/schemas.
 const SKIN_ASPECTS = [
   { key: 'redness', en: 'redness', ja: '赤み' },
   { key: 'tightness', en: 'tightness', ja: 'つっぱり' },
-  { key: 'oiliness', en: 'oiliness', ja: 'べたつき' },
+  { key: 'oiliness', en: 'oiliness', ja: 'ベタつき' },
   { key: 'pores', en: 'pores', ja: '毛穴' },
   { key: 'breakouts', en: 'breakouts', ja: 'ニキビ' },
 ] as const;
