@@ -29,6 +29,8 @@ describe('an exact match', () => {
     ['a whole text with middle dots', 'テスト酸・アルキル', 'テスト酸アルキル'],
     ['an unknown name before a colon', 'Testane: soothes. Aqua', 'Testane'],
     ['a name that is only a code', 'B12345', 'B12345'],
+    ['an abbreviation that is also a word', '水、TEA', 'Triethanolamine'],
+    ['abbreviations listed in a bracket', 'Retinol (BHA, BHT)', 'BHA'],
     ['a patch-test mixture', 'Aqua, Methylisothiazolinone', 'MCI/MI'],
   ])('is found despite %s', (_, text, term) => {
     expect(getMatchConfidence(text, term)).toBe('exact');
@@ -81,6 +83,7 @@ describe('a possible match', () => {
     ['two lines that may be one name', 'Lanolin\nAlcohol', 'Lanolin Alcohol'],
     ['a named fragrance', 'Aqua, Amber Musk Fragrance', 'Parfum'],
     ['the common name of a plant', 'Testus Alba (Testnut) Seed Oil', 'Testnut Oil'],
+    ['an ambiguous abbreviation after an unknown name', 'Antioxidant (BHA)', 'BHA'],
     ['a group name on the label', 'Aqua, Parabens', 'Methylparaben'],
   ])('is given for %s', (_, text, term) => {
     expect(getMatchConfidence(text, term)).toBe('possible');
@@ -102,6 +105,9 @@ describe('no match', () => {
     ['a name with an added digit', 'Testosorbate-1', 'Testosorbate'],
     ['vitamins with different letters', 'Vitamin Q', 'Vitamin E'],
     ['the explanation in a rule name', 'BHA', 'Salicylic Acid (BHA)'],
+    ['the tea plant', 'Camellia Sinensis (Tea)', 'Triethanolamine'],
+    ['the tea plant in an unknown name', 'CAMELLIA SINENSIS (TEA) WAX', 'Triethanolamine'],
+    ['an ambiguous abbreviation after a catalog name', 'Salicylic Acid (BHA)', 'BHA'],
     ['short names one edit apart', 'Mint', 'Mist'],
     ['a monomer of a polymer', 'Dimethicone/Testyl Crosspolymer', 'Dimethicone'],
     ['the substrate of a ferment', 'Testobacillus/Honey Ferment', 'Testobacillus'],

@@ -18,6 +18,11 @@ const CONCENTRATION = new RegExp(CONCENTRATION_SOURCE, 'gi');
 const COLOUR_INDEX = /\bc\.? ?[il1]\.? ?(\d{5})(?::\d)?(?!\d)/gi;
 /** `Organic Shea Butter`, `Petrolatum USP` */
 const QUALIFIER = /^(?:(?:certified|organic|natural|pure|purified|contains) )+| (?:usp|nf|bio)$/gi;
+/**
+ * Catalog abbreviations that have another meaning alone in a bracket: `Camellia Oleifera (Tea)`,
+ * and beta hydroxy acid in `Willow Bark Extract (BHA)`.
+ */
+const AMBIGUOUS_ABBREVIATION = /^ ?(?:tea|bha) ?$/i;
 const COMPOSITE_NAME_SIGN = /[([\\/]|\d{5}/;
 
 function parseSimpleName(displayName: string, text: string, printedKey: string): ParsedName {
@@ -37,6 +42,10 @@ function parseSimpleName(displayName: string, text: string, printedKey: string):
 /** `Parfum (Fragrance)` gives Fragrance; `Butyrospermum Parkii (Shea) Butter` gives Shea Butter. */
 function collectBracketKeys(name: string, keys: string[], partialKeys: string[]): void {
   listAnnotations(name).forEach(({ content, suffix }) => {
+    if (AMBIGUOUS_ABBREVIATION.test(content)) {
+      (suffix ? keys : partialKeys).push(toLookupKey(content + suffix));
+      return;
+    }
     for (const synonym of splitAtCommas(content).flatMap(splitSynonyms)) {
       const plainSynonym = removeAnnotations(synonym);
       if (!hasNameCharacter(plainSynonym)) continue;

@@ -4,7 +4,12 @@ export const LEAF_EXTRACTS: CatalogIngredient[] = [
   {
     inci: 'Camellia Sinensis Leaf Extract',
     role: 'plantExtract',
-    names: ['Green Tea Extract', 'Green Tea Leaf Extract', 'Camellia Sinensis Extract'],
+    names: [
+      'Green Tea Extract',
+      'Green Tea Leaf Extract',
+      'Camellia Sinensis Extract',
+      'Camellia Sinensis',
+    ],
     ja: ['チャ葉エキス', 'チャエキス'],
     ko: ['녹차추출물'],
   },
