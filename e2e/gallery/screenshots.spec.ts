@@ -5,6 +5,10 @@ import type { Language } from '@/types/settings';
 import type { DevOptions } from '../../dev/devOptions';
 import { AppPage } from '../support/AppPage';
 import { MAIN_SCREENS, type ScreenState } from '../support/mainScreens';
+import { INGREDIENT_STATES } from './states/ingredients';
+import { INSIGHT_STATES } from './states/insights';
+import { PRODUCT_STATES } from './states/products';
+import { SETTINGS_STATES } from './states/settings';
 
 const TRANSITION_TIMEOUT_MS = 700;
 
@@ -29,6 +33,12 @@ function captureStates(
 }
 
 captureStates('light', MAIN_SCREENS);
+captureStates('states', {
+  ...PRODUCT_STATES,
+  ...INSIGHT_STATES,
+  ...INGREDIENT_STATES,
+  ...SETTINGS_STATES,
+});
 
 test.describe(() => {
   test.use({ colorScheme: 'dark' });

@@ -10,6 +10,8 @@ const LAUNCH_TIMEOUT_MS = 200_000;
 
 type Role = Parameters<Page['getByRole']>[0];
 
+const PRESSABLE_ROLES: Role[] = ['button', 'tab', 'radio', 'checkbox'];
+
 /** Drives the dev app by role and visible text. A string name must match exactly. */
 export class AppPage {
   readonly t;
@@ -41,6 +43,17 @@ export class AppPage {
 
   async tap(name: string | RegExp, role: Role = 'button') {
     await this.getControl(name, role).click();
+  }
+
+  /** Taps controls of any pressable role in turn. */
+  async tapEach(...names: (string | RegExp)[]) {
+    for (const name of names) {
+      const [control, ...alternatives] = PRESSABLE_ROLES.map((role) => this.getControl(name, role));
+      await alternatives
+        .reduce((union, other) => union.or(other), control)
+        .first()
+        .click();
+    }
   }
 
   /** Taps a control of the open sheet or dialog, and waits until that has closed. */
