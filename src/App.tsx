@@ -10,6 +10,7 @@ import { createQueryClient } from '@/api/queries/queryClient';
 import type { Services } from '@/appServices';
 import { OverlayProvider } from '@/components/base/overlay/OverlayProvider';
 import { PreferencesProvider } from '@/components/base/PreferencesProvider';
+import { ToastTimer } from '@/components/base/Toast';
 import { ErrorBoundary } from '@/components/state/ErrorBoundary';
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useReminderSync } from '@/hooks/useReminderSync';
@@ -58,6 +59,7 @@ function AppContent(): ReactElement | null {
       <OverlayProvider>
         <RootNavigator />
       </OverlayProvider>
+      <ToastTimer />
     </ErrorBoundary>
   );
 }

@@ -45,16 +45,16 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = disabled ? 'neutral' : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled}
       onPress={isLoading ? undefined : () => onPress()}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, disabled ? styles.disabled : styles[variant]]}
     >
-      {variant === 'primary' && <Gradient variant="brand" style={styles.gradient} />}
+      {variant === 'primary' && !disabled && <Gradient variant="brand" style={styles.gradient} />}
       <Row gap="sm" justify="center" style={isLoading && styles.hidden}>
         {icon && <Icon name={icon} color={labelColor} />}
         <AppText
@@ -94,10 +94,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.button,
   },
   primary: { boxShadow: SHADOW.button },
-  secondary: { backgroundColor: colors.surfaceMuted },
+  secondary: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surfaceMuted },
   text: { minHeight: SIZE.touchTarget },
   destructive: { backgroundColor: colors.alert },
   destructiveText: { minHeight: SIZE.touchTarget },
+  // A disabled label can say what is missing, so it keeps its contrast.
+  disabled: { opacity: 1, backgroundColor: colors.neutralTint },
   gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS.button },
   hidden: { opacity: 0 },
 }));

@@ -14,6 +14,18 @@ import { Touchable } from './Touchable';
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 8_000;
 
+/** Hides each toast after its duration, however many screens it is shown on. */
+export function ToastTimer(): null {
+  const { toast, hideToast } = useToastStore((state) => state);
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+  return null;
+}
+
 /** Shows the current toast while the surrounding screen is focused. */
 export function ToastOutlet(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -26,12 +38,6 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const hideToast = useToastStore((state) => state.hideToast);
   const { message, isError, action } = toast;
   useAnnouncement(message);
-
-  useEffect(() => {
-    const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(hideToast, durationMs);
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
 
   function handleAction(): void {
     hideToast();

@@ -5,7 +5,7 @@ import { Banner } from '@/components/base/Banner';
 import { listOtherNames, useCatalogText } from '@/hooks/useCatalogText';
 import { describeName } from '@/lib/ingredients';
 
-const COLLAPSED_NAME_COUNT = 10;
+const COLLAPSED_NAME_COUNT = 8;
 
 /** Says what a rule called `name` matches besides its own spelling. */
 export function RuleCoverage({ name }: { name: string }): ReactElement {

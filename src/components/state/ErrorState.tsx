@@ -23,7 +23,7 @@ export function ErrorState({ title, message, onRetry, children }: ErrorStateProp
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.background }}>
       <ScrollPage>
-        <StateLayout artwork={<IconArtwork icon="alert" />} title={title} message={message}>
+        <StateLayout artwork={<IconArtwork icon="alert-circle" />} title={title} message={message}>
           <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
           {children}
         </StateLayout>

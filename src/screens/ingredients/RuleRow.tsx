@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -35,9 +35,12 @@ export function RuleRow({ rule, products, onDelete }: RuleRowProps): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { summariseRule } = useCatalogText();
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <Touchable
@@ -57,7 +60,9 @@ export function RuleRow({ rule, products, onDelete }: RuleRowProps): ReactElemen
         title={rule.name}
         subtitle={summariseRule(rule)}
         value={products && describeCounts(products, t)}
-        onPress={() => navigation.navigate('RuleDetail', { ruleId: rule.id })}
+        onPress={() => {
+          if (!isSwiped) navigation.navigate('RuleDetail', { ruleId: rule.id });
+        }}
       />
     </Swipeable>
   );
