@@ -73,3 +73,13 @@ export function buildRule(overrides: Partial<IngredientRule> = {}): IngredientRu
     ...overrides,
   };
 }
+
+/** Returns records named "Product 1", "Product 2" and so on. */
+export function buildRecords(
+  recordCount: number,
+  getOverrides: (index: number) => Parameters<typeof buildRecord>[0] = () => ({}),
+): ProductRecord[] {
+  return Array.from({ length: recordCount }, (_, index) =>
+    buildRecord({ name: `Product ${index + 1}`, ...getOverrides(index) }),
+  );
+}
