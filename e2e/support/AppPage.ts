@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createI18n } from '@/i18n';
 import type { Language } from '@/types/settings';
@@ -82,10 +82,11 @@ export class AppPage {
     await slider.click({ position: { x: 12 + ((width - 24) * level) / 3, y: height - 22 } });
   }
 
-  async swipe(fromX: number, toX: number, y: number) {
-    await this.page.mouse.move(fromX, y);
+  async swipe(target: Locator, distanceX: number) {
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await target.hover();
     await this.page.mouse.down();
-    await this.page.mouse.move(toX, y, { steps: 12 });
+    await this.page.mouse.move(x + width / 2 + distanceX, y + height / 2, { steps: 12 });
     await this.page.mouse.up();
   }
 

@@ -20,8 +20,7 @@ export const INGREDIENT_STATES: Record<string, ScreenState> = {
   'ingredients-swipe': {
     async open(app) {
       await app.openTab('Ingredients');
-      await app.getText('3 products').waitFor();
-      await app.swipe(300, 180, 265);
+      await app.swipe(app.getControl(/^Ethanol.*3 products/), -120);
     },
   },
   'ingredients-undo': {

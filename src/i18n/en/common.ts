@@ -6,6 +6,7 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     deleted: 'Deleted {{name}}',
+    dialog: 'Dialog',
     dismiss: 'Dismiss',
     none: 'None',
     off: 'Off',

@@ -6,6 +6,7 @@ export const common = {
     close: '閉じる',
     delete: '削除',
     deleted: '「{{name}}」を削除しました',
+    dialog: 'ダイアログ',
     dismiss: 'シートを閉じる',
     none: 'なし',
     off: 'オフ',

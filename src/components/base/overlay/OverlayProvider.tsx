@@ -8,6 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -36,6 +37,7 @@ export function useOverlay(): ShowOverlay {
 
 /** Owns the app's only Modal, because iOS presents one modal at a time. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const cancelRef = useRef<(() => void) | null>(null);
 
@@ -74,6 +76,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     <OverlayContext value={showOverlay}>
       {children}
       <Modal
+        aria-label={t('common.dialog')}
         transparent
         statusBarTranslucent
         navigationBarTranslucent
