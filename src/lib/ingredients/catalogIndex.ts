@@ -34,8 +34,12 @@ export function getCatalogGroup(groupId: GroupId): CatalogGroup {
   return group;
 }
 
+const listGroupedIngredients = createLazyValue(() =>
+  CATALOG_INGREDIENTS.filter(({ groups }) => groups !== undefined),
+);
+
 export function listGroupMembers(groupId: GroupId): CatalogIngredient[] {
-  return CATALOG_INGREDIENTS.filter(({ groups }) => groups?.includes(groupId));
+  return listGroupedIngredients().filter(({ groups }) => groups?.includes(groupId));
 }
 
 function createRecord(item: CatalogItem): CatalogRecord {

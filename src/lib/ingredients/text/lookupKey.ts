@@ -8,8 +8,6 @@ import { isAscii, normaliseName } from './normaliseName';
 const PUNCTUATION_RANGES =
   '\\0-+\\--/:-@[-`{-\\u00bf\\u2000-\\u2bff\\u3000-\\u3004\\u3008-\\u303f・ー\\ufffd';
 const PUNCTUATION = new RegExp(`[${PUNCTUATION_RANGES}]`, 'g');
-/** Most Latin-script names need only their spaces removed. */
-const ASCII_WORDS = /^[A-Za-z ]*[A-Za-z]$/;
 const ASCII_PUNCTUATION = /[^a-z\d,]/g;
 const NAME_CHARACTER = new RegExp(`[^,${PUNCTUATION_RANGES}]`);
 const ACCENTED_LETTERS = /[\u00c0-\u024f\u0300-\u036f]+/g;
@@ -54,7 +52,6 @@ export function hasNameCharacter(text: string): boolean {
 /** The form in which names are compared: `Alcohol Denat.` and `ALCOHOL-DENAT` share one key. */
 export function toLookupKey(name: string): string {
   if (!NON_KEY_CHARACTER.test(name)) return name;
-  if (ASCII_WORDS.test(name)) return foldBritishSpelling(name.toLowerCase().split(' ').join(''));
   let key = foldText(name);
   if (key.includes(',')) key = key.replaceAll(',', '');
   if (key.length <= MAX_COLOUR_INDEX_LENGTH) key = key.replace(COLOUR_INDEX_VARIANT, 'ci$1');
