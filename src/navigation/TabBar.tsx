@@ -6,6 +6,7 @@ import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Row } from '@/components/base/Layout';
 import { Touchable } from '@/components/base/Touchable';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { createThemedStyles, FIXED_SHAPE_FONT_SCALE, SPACING } from '@/theme';
 
 import type { TabParamList } from './routes';
@@ -18,10 +19,11 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const;
 
-/** Sizes each tab by its label, so that "Compatibility" stays whole at a width of 320. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  // Where space is short, each tab is sized by its label so that the longest stays whole.
+  const hasEqualTabs = !useIsCompact();
   return (
     <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -38,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(name);
             }}
-            style={styles.tab}
+            style={[styles.tab, hasEqualTabs && styles.equalTab]}
           >
             <Icon
               name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -76,6 +78,7 @@ const useStyles = createThemedStyles(({ colors, typography }) => ({
     gap: 2,
     paddingVertical: SPACING.sm,
   },
+  equalTab: { flexBasis: 0 },
   label: {
     fontFamily: typography.smallStrong.fontFamily,
     fontWeight: typography.smallStrong.fontWeight,

@@ -55,7 +55,7 @@ export function Button({
       style={[styles.button, disabled ? styles.disabled : styles[variant]]}
     >
       {variant === 'primary' && !disabled && <Gradient variant="brand" style={styles.gradient} />}
-      <Row gap="sm" justify="center" style={isLoading && styles.hidden}>
+      <Row gap="xs" justify="center" style={isLoading && styles.hidden}>
         {icon && <Icon name={icon} color={labelColor} />}
         <AppText
           variant={variant === 'text' ? 'bodyStrong' : 'button'}
@@ -89,13 +89,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     minHeight: SIZE.button,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
   },
   primary: { boxShadow: SHADOW.button },
   secondary: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.surfaceMuted },
-  text: { minHeight: SIZE.touchTarget },
+  text: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md },
   destructive: { backgroundColor: colors.alert },
   destructiveText: { minHeight: SIZE.touchTarget },
   // A disabled label can say what is missing, so it keeps its contrast.

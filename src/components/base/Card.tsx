@@ -14,7 +14,7 @@ interface CardHeadingProps {
 
 export function CardHeading({ title, accessory }: CardHeadingProps): ReactElement {
   return (
-    <Row gap="sm" justify="space-between">
+    <Row wrap gap="xs" justify="space-between">
       <AppText role="heading" variant="cardTitle">
         {title}
       </AppText>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { createThemedStyles, FIXED_SHAPE_FONT_SCALE, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -20,8 +21,15 @@ interface TabHeaderProps {
 }
 
 export function TabTitle({ children }: { children: string }): ReactElement {
+  const variant = useIsCompact() ? 'subtitle' : 'title';
   return (
-    <AppText role="heading" variant="title" maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}>
+    <AppText
+      role="heading"
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
+    >
       {children}
     </AppText>
   );
@@ -30,15 +38,20 @@ export function TabTitle({ children }: { children: string }): ReactElement {
 export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const caption = <CountCaption>{subtitle}</CountCaption>;
   return (
     <View style={[styles.panel, { paddingTop: insets.top + SPACING.md }]}>
-      <Row gap="sm">
-        <Column fill>
-          {typeof title === 'string' ? <TabTitle>{title}</TabTitle> : title}
-          <CountCaption>{subtitle}</CountCaption>
-        </Column>
-        {actions}
-      </Row>
+      <Column>
+        <Row gap={isCompact ? 'xs' : 'sm'}>
+          <Column fill>
+            {typeof title === 'string' ? <TabTitle>{title}</TabTitle> : title}
+            {!isCompact && caption}
+          </Column>
+          {actions}
+        </Row>
+        {isCompact && caption}
+      </Column>
       {children}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { SIZE, SPACING, type ColorName } from '@/theme';
 
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const style = [styles.row, isFlush && styles.flush];
+  const isValueStacked = useIsCompact();
   const content = (
     <>
       {leading}
@@ -45,8 +47,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && isValueStacked && (
+          <AppText variant="captionStrong" color="textSecondary">
+            {value}
+          </AppText>
+        )}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isValueStacked && (
         <AppText variant="caption" color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>

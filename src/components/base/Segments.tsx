@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -24,6 +25,7 @@ export function Segments<Value extends string>({
   onSelect,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <ScrollView
       horizontal
@@ -49,7 +51,7 @@ export function Segments<Value extends string>({
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'accent' : 'textSecondary'}
-                style={styles.label}
+                style={!isCompact && styles.largeLabel}
               >
                 {getLabel(value)}
               </AppText>
@@ -77,5 +79,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pill: { flexGrow: 1, paddingHorizontal: 5, borderRadius: RADIUS.card },
   selectedPill: { backgroundColor: colors.surface },
-  label: { fontSize: 14 },
+  largeLabel: { fontSize: 14 },
 }));

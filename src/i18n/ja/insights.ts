@@ -53,8 +53,8 @@ export const insights = {
     together: 'いつも同じアイテムに入っています',
     watching: '登録済み',
     count: {
-      reacted: 'トラブルがあった{{totalCount}}点中{{productCount}}点',
-      tolerated: '肌に合った{{totalCount}}点中{{productCount}}点',
+      reacted: 'トラブルあり：{{productCount}} / {{totalCount}}点に配合',
+      tolerated: '肌に合った：{{productCount}} / {{totalCount}}点に配合',
     },
     reacted: 'トラブルあり',
     tolerated: '肌に合った',

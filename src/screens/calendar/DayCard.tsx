@@ -52,7 +52,7 @@ export function DayCard({ records, date, onSelectDate }: DayCardProps): ReactEle
         <AppText variant="captionStrong" color="accent" align="center" numberOfLines={1}>
           {`${formatDate(date, 'weekdayShort')} · ${t('calendar.openDay')}`}
         </AppText>
-        <AppText variant="bodyStrong" align="center" numberOfLines={isCompact ? 1 : 2}>
+        <AppText variant="bodyStrong" align="center" numberOfLines={2}>
           {reaction
             ? describeReaction(reaction)
             : `${inUseText} · ${t('count.reviews', { count: reviews.length })}`}

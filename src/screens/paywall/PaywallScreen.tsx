@@ -11,6 +11,7 @@ import { Screen } from '@/components/base/Screen';
 import { ScrollPage } from '@/components/base/ScrollPage';
 import { ShelfArtwork } from '@/components/domain/ShelfArtwork';
 import { StateLayout } from '@/components/state/StateLayout';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { usePremiumStore } from '@/hooks/useStores';
 import { FREE_PRODUCT_LIMIT } from '@/lib/premium';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -31,6 +32,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const { t } = useTranslation();
   const isPremium = usePremiumStore((state) => state.isPremium);
   const selection = usePlanSelection();
+  // Where space is short, the plans come before the benefits so that they show without scrolling.
+  const isCompact = useIsCompact();
   const requestedFeature = route.params.feature;
 
   if (isPremium) {
@@ -57,7 +60,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     >
       <ScrollPage layout="form">
         <Column align="center" gap="xs">
-          <ShelfArtwork width={140} />
+          {!isCompact && <ShelfArtwork width={140} />}
           <AppText role="heading" variant="title" align="center">
             {t('paywall.title')}
           </AppText>
@@ -65,6 +68,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
             {t(`paywall.reason.${requestedFeature ?? 'none'}`, { limit: FREE_PRODUCT_LIMIT })}
           </AppText>
         </Column>
+        {isCompact && <PlanList selection={selection} />}
         <Column gap="sm">
           {PREMIUM_FEATURES.map((feature) => (
             <Row key={feature} gap="md">
@@ -81,7 +85,7 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
             </Row>
           ))}
         </Column>
-        <PlanList selection={selection} />
+        {!isCompact && <PlanList selection={selection} />}
       </ScrollPage>
     </Screen>
   );

@@ -36,10 +36,19 @@ export function ProductSummary({ record }: { record: ProductRecord }): ReactElem
   const { product, periods, reviews } = record;
   const { photoUri, reminderDate } = product;
   const worstReaction = findWorstReaction(reviews);
-  const thumbnail = <ProductThumbnail product={product} size={isCompact ? 60 : 88} />;
+  const thumbnail = <ProductThumbnail product={product} size={isCompact ? 68 : 88} />;
+  const names = (
+    <Column fill={!isCompact} gap="xs" align="flex-start">
+      <ProductByline product={product} />
+      <AppText role="heading" variant="heading">
+        {product.name}
+      </AppText>
+      <StatusTag status={getCurrentStatus(periods)} />
+    </Column>
+  );
   return (
     <HeaderPanel>
-      <Row gap="md">
+      <Row gap="md" justify="space-between">
         {photoUri ? (
           <Touchable
             aria-label={t('photo.view')}
@@ -50,15 +59,10 @@ export function ProductSummary({ record }: { record: ProductRecord }): ReactElem
         ) : (
           thumbnail
         )}
-        <Column fill gap="xs" align="flex-start">
-          <ProductByline product={product} />
-          <AppText role="heading" variant="heading">
-            {product.name}
-          </AppText>
-          <StatusTag status={getCurrentStatus(periods)} />
-        </Column>
-        <ScoreRing levels={findLatestReview(reviews)} size={isCompact ? 52 : 62} />
+        {!isCompact && names}
+        <ScoreRing levels={findLatestReview(reviews)} size={62} />
       </Row>
+      {isCompact && names}
       {(worstReaction || reminderDate) && (
         <TagGroup>
           {worstReaction && (
