@@ -32,11 +32,12 @@ export function CalendarScreen(): ReactElement {
   }
 
   const swipeGesture = Gesture.Pan()
+    .withTestId('month-swipe')
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE)
         selectMonth(shiftMonth(month, -Math.sign(translationX)));
     });
 

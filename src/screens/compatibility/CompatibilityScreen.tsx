@@ -37,6 +37,8 @@ export function CompatibilityScreen(): ReactElement {
   const selectedIds = toggledIds.filter((id) =>
     rankedProducts.some(({ record }) => record.product.id === id),
   );
+  if (selectedIds.length < toggledIds.length) setToggledIds(selectedIds);
+
   const [firstProductId, secondProductId] = selectedIds;
   const missingCount = COMPARED_PRODUCT_COUNT - selectedIds.length;
   const subtitle = [

@@ -30,8 +30,8 @@ export function ProductDetailScreen({
 }: StackScreenProps<'ProductDetail'>): ReactElement {
   const { t } = useTranslation();
   const { productId } = route.params;
-  const record = useRecord(productId);
-  const { changeStatus, deleteProduct } = useProductActions();
+  const { deletedRecord, changeStatus, deleteProduct } = useProductActions();
+  const record = useRecord(productId) ?? deletedRecord;
   const [isExpanded, setIsExpanded] = useState(false);
   const reviews = useMemo(() => sortReviewsNewestFirst(record?.reviews ?? []), [record]);
   if (!record) return <MissingRecordScreen />;

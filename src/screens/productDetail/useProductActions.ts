@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/base/Icon';
@@ -18,10 +19,12 @@ const STATUS_ICONS: Record<Status, IconName> = {
   used_up: 'checkmark-done',
 };
 
-type ProductActions = Record<
-  'changeStatus' | 'deleteProduct',
-  (record: ProductRecord) => Promise<void>
->;
+interface ProductActions {
+  /** The record that `deleteProduct` removed, to keep in view until the screen has closed. */
+  deletedRecord: ProductRecord | undefined;
+  changeStatus: (record: ProductRecord) => Promise<void>;
+  deleteProduct: (record: ProductRecord) => Promise<void>;
+}
 
 export function useProductActions(): ProductActions {
   const { t } = useTranslation();
@@ -31,6 +34,7 @@ export function useProductActions(): ProductActions {
   const chooseOption = useOptionSheet();
   const confirm = useConfirm();
   const { runAction } = useAction();
+  const [deletedRecord, setDeletedRecord] = useState<ProductRecord>();
 
   async function offerReminderRemoval(productId: string): Promise<void> {
     const shouldRemove = await confirm({
@@ -70,7 +74,8 @@ export function useProductActions(): ProductActions {
     });
   }
 
-  async function deleteProduct({ product }: ProductRecord): Promise<void> {
+  async function deleteProduct(record: ProductRecord): Promise<void> {
+    const { product } = record;
     const shouldDelete = await confirm({
       icon: 'trash-outline',
       title: t('product.deleteTitle', { name: product.name }),
@@ -79,12 +84,14 @@ export function useProductActions(): ProductActions {
       isDestructive: true,
     });
     if (!shouldDelete) return;
+    setDeletedRecord(record);
     await products.getState().deleteProduct(product.id);
     navigation.goBack();
     showToast({ message: t('common.deleted', { name: product.name }) });
   }
 
   return {
+    deletedRecord,
     changeStatus: (record) => runAction(() => changeStatus(record)),
     deleteProduct: (record) => runAction(() => deleteProduct(record)),
   };

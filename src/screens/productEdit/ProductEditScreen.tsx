@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/base/FormScreen';
 import { FormTextField } from '@/components/base/FormTextField';
 import { useFormActions } from '@/components/base/useFormActions';
+import { MissingRecordScreen } from '@/components/state/MissingRecordScreen';
 import { useRecord } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useStores';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -26,12 +27,15 @@ export function ProductEditScreen({
   const { productId } = route.params;
   const record = useRecord(productId);
   const form = useForm<ProductFormValues>({
+    // AI search validates the name before any submit, and typing must clear that error.
+    mode: 'onChange',
     resolver: yupResolver(buildProductSchema(t)),
     defaultValues: buildDefaultValues(record, route.params, useToday()),
   });
   const { isSaving, runWrite, exitForm } = useFormActions(form.formState.isDirty);
   const saveProduct = useSaveProduct(productId);
   const showMatches = useMatchSheet();
+  if (productId && !record) return <MissingRecordScreen />;
 
   async function submitForm(values: ProductFormValues): Promise<void> {
     const product = await saveProduct(values);

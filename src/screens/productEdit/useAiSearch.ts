@@ -29,17 +29,21 @@ export function useAiSearch(form: ProductForm): AiSearch {
   const mutation = useAutofillMutation(useServices().ai);
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function applyDraft({ category, ingredients }: AutofillResponse): Promise<void> {
-    const mayReplace =
-      cleanText(form.getValues('ingredientsRaw')) === '' ||
-      (await confirm({
-        icon: 'sparkles',
-        title: t('ai.replaceTitle'),
-        message: t('ai.replaceMessage'),
-        confirmLabel: t('ai.replace'),
-        cancelLabel: t('ai.keep'),
-      }));
-    if (!mayReplace) return;
+  function getText(field: 'name' | 'brand' | 'ingredientsRaw'): string {
+    return cleanText(form.getValues(field));
+  }
+
+  function confirmReplacement(): Promise<boolean> {
+    return confirm({
+      icon: 'sparkles',
+      title: t('ai.replaceTitle'),
+      message: t('ai.replaceMessage'),
+      confirmLabel: t('ai.replace'),
+      cancelLabel: t('ai.keep'),
+    });
+  }
+
+  function applyDraft({ category, ingredients }: AutofillResponse): void {
     form.setValue('category', category, { shouldDirty: true });
     form.setValue('ingredientsRaw', ingredients.join(', '), { shouldDirty: true });
     form.setValue('aiFilled', true, { shouldDirty: true });
@@ -51,11 +55,15 @@ export function useAiSearch(form: ProductForm): AiSearch {
     if (!(await form.trigger(['name', 'brand'], { shouldFocus: true }))) return;
     if (!(await requireConsent())) return;
 
-    const [name, brand] = form.getValues(['name', 'brand']).map(cleanText);
-    const result = await mutation.mutateAsync({ name, brand });
-    const isStale = !navigation.isFocused() || cleanText(form.getValues('name')) !== name;
-    if (isStale) return;
-    if (result.kind === 'ok') await applyDraft(result.data);
+    // Asks before the request, because a sheet or picker may be open when the response arrives.
+    const typedIngredients = getText('ingredientsRaw');
+    if (typedIngredients !== '' && !(await confirmReplacement())) return;
+
+    const name = getText('name');
+    const result = await mutation.mutateAsync({ name, brand: getText('brand') });
+    const wasEdited = getText('name') !== name || getText('ingredientsRaw') !== typedIngredients;
+    if (wasEdited || !navigation.isFocused()) return;
+    if (result.kind === 'ok') applyDraft(result.data);
     else setHasFailed(true);
   }
 

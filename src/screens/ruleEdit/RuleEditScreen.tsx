@@ -10,7 +10,7 @@ import { Segments } from '@/components/base/Segments';
 import { useFormActions } from '@/components/base/useFormActions';
 import { useRuleStore } from '@/hooks/useStores';
 import { findDuplicateRule, splitAliases } from '@/lib/ingredients';
-import { MAX_RULE_NOTE_LENGTH } from '@/lib/limits';
+import { MAX_ALIAS_COUNT, MAX_RULE_NOTE_LENGTH } from '@/lib/limits';
 import type { StackScreenProps } from '@/navigation/routes';
 import { playSaveHaptic } from '@/services/haptics';
 import type { RuleInput } from '@/store/ruleStore';
@@ -46,6 +46,11 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
     });
     if (ruleId || duplicate.kind === input.kind)
       return setError('name', { message }, { shouldFocus: true });
+    const aliases = [...new Set([...duplicate.aliases, ...input.aliases])];
+    if (aliases.length > MAX_ALIAS_COUNT) {
+      const limit = MAX_ALIAS_COUNT - duplicate.aliases.length;
+      return setError('aliasText', { message: t('rule.tooManyAliases', { limit }) });
+    }
     const shouldMove = await confirm({
       icon: 'swap-horizontal',
       title: t('rule.moveTitle'),
@@ -53,7 +58,6 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
       confirmLabel: t('rule.moveTo', { list: t(`rule.kind.${input.kind}`) }),
     });
     if (!shouldMove) return;
-    const aliases = [...new Set([...duplicate.aliases, ...input.aliases])];
     await saveAndExit(
       {
         kind: input.kind,
