@@ -1,5 +1,11 @@
 import { buildPeriod } from '../../../test/support/builders';
-import { appendPeriod, movePeriodDate, prependPeriod, removePeriod } from './historyEditing';
+import {
+  appendPeriod,
+  movePeriodDate,
+  prependPeriod,
+  removePeriod,
+  separateBoundary,
+} from './historyEditing';
 
 const FIRST_USE = buildPeriod('in_use', '2027-01-01', '2027-01-10');
 const PERIODS = [FIRST_USE, buildPeriod('stopped', '2027-01-10')];
@@ -57,5 +63,22 @@ describe('removePeriod', () => {
 
   it('keeps later periods unchanged', () => {
     expect(removePeriod(PERIODS, 0)).toEqual([PERIODS[1]]);
+  });
+});
+
+describe('separateBoundary', () => {
+  it('ends the earlier period one day before the boundary', () => {
+    expect(separateBoundary(PERIODS, 0)).toEqual([
+      buildPeriod('in_use', '2027-01-01', '2027-01-09'),
+      PERIODS[1],
+    ]);
+  });
+
+  it('starts the later period one day after a one-day period', () => {
+    const singleDay = buildPeriod('in_use', '2027-01-10', '2027-01-10');
+    expect(separateBoundary([singleDay, PERIODS[1]], 0)).toEqual([
+      singleDay,
+      buildPeriod('stopped', '2027-01-11'),
+    ]);
   });
 });

@@ -1,5 +1,11 @@
 import { buildPeriod } from '../../../test/support/builders';
-import { countSpanDays, countUseDays, countUseDaysInRange, findLastUseDate } from './usage';
+import {
+  countSpanDays,
+  countUseDays,
+  countUseDaysInRange,
+  findLastUseDate,
+  findOpeningDate,
+} from './usage';
 
 const TODAY = '2027-01-20';
 const FIRST_USE = buildPeriod('in_use', '2027-01-01', '2027-01-10');
@@ -73,5 +79,24 @@ describe('findLastUseDate', () => {
 
   it('returns null while the product is in use', () => {
     expect(findLastUseDate(RESUMED_PERIODS)).toBeNull();
+  });
+});
+
+describe('findOpeningDate', () => {
+  it('returns the first day of use across a stop', () => {
+    expect(findOpeningDate(RESUMED_PERIODS)).toBe('2027-01-01');
+  });
+
+  it('starts again after the product was used up', () => {
+    const periods = [
+      FIRST_USE,
+      buildPeriod('used_up', '2027-01-10', '2027-01-16'),
+      buildPeriod('in_use', '2027-01-16'),
+    ];
+    expect(findOpeningDate(periods)).toBe('2027-01-16');
+  });
+
+  it('returns null for a product that was never used', () => {
+    expect(findOpeningDate(NEVER_USED_PERIODS)).toBeNull();
   });
 });
