@@ -14,9 +14,13 @@ export function withinButton(name: TextMatch) {
   return within(getButton(name));
 }
 
+function getTextContent(node: ReactTestInstance | string): string {
+  return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
+}
+
 /** Returns the visible texts that match `pattern`, in screen order. */
 export function listTexts(pattern: RegExp): string[] {
-  return screen.queryAllByText(pattern).map((element) => element.children.join(''));
+  return screen.queryAllByText(pattern).map(getTextContent);
 }
 
 export function expectText(text: TextMatch) {
