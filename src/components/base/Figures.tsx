@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
+
+const MIN_FIGURE_WIDTH = 60;
 
 interface FiguresProps {
   figures: { label: string; value: string | number }[];
@@ -9,8 +12,9 @@ interface FiguresProps {
 
 /** A row of large figures, each above its label. */
 export function Figures({ figures }: FiguresProps): ReactElement {
+  const minWidth = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row gap="xs" align="flex-start">
+    <Row wrap gap="xs" align="flex-start">
       {figures.map(({ label, value }) => (
         <Column
           key={label}
@@ -18,6 +22,7 @@ export function Figures({ figures }: FiguresProps): ReactElement {
           align="center"
           accessible
           role="group"
+          style={{ minWidth }}
           aria-label={`${label}: ${value}`}
         >
           <AppText variant="figure" align="center">

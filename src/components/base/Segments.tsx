@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
@@ -7,6 +7,8 @@ import { createThemedStyles, RADIUS, SIZE, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+
+const LABEL_PADDING = 5;
 
 interface SegmentsProps<Value extends string> {
   label: string;
@@ -26,6 +28,7 @@ export function Segments<Value extends string>({
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const paddingHorizontal = LABEL_PADDING * useWindowDimensions().fontScale;
   return (
     <ScrollView
       horizontal
@@ -47,7 +50,10 @@ export function Segments<Value extends string>({
             onPress={() => onSelect(value)}
             style={styles.segment}
           >
-            <Row justify="center" style={[styles.pill, isSelected && styles.selectedPill]}>
+            <Row
+              justify="center"
+              style={[styles.pill, { paddingHorizontal }, isSelected && styles.selectedPill]}
+            >
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'accent' : 'textSecondary'}
@@ -77,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZE.touchTarget,
     paddingVertical: SPACING.xs,
   },
-  pill: { flexGrow: 1, paddingHorizontal: 5, borderRadius: RADIUS.card },
+  pill: { flexGrow: 1, borderRadius: RADIUS.card },
   selectedPill: { backgroundColor: colors.surface },
   largeLabel: { fontSize: 14 },
 }));

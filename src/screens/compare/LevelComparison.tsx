@@ -50,6 +50,7 @@ export function LevelComparison({ firstLevels, secondLevels }: LevelComparisonPr
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={FIXED_SHAPE_FONT_SCALE}
               >
                 {label}
               </AppText>

@@ -17,7 +17,6 @@ import { getCellWidth, GridCell } from './GridCell';
 import { MonthPicker } from './MonthPicker';
 
 const COLUMN_COUNT = 7;
-const MAX_WEEK_COUNT = 6;
 
 interface DatePickerProps {
   selectedDate: CalendarDate | null;
@@ -38,13 +37,15 @@ export function DatePicker({
 
   if (isPickingMonth) {
     return (
-      <MonthPicker
-        selectedMonth={month}
-        onSelect={(selectedMonth) => {
-          setMonth(selectedMonth);
-          setIsPickingMonth(false);
-        }}
-      />
+      <View style={styles.picker}>
+        <MonthPicker
+          selectedMonth={month}
+          onSelect={(selectedMonth) => {
+            setMonth(selectedMonth);
+            setIsPickingMonth(false);
+          }}
+        />
+      </View>
     );
   }
 
@@ -52,7 +53,7 @@ export function DatePicker({
   // The second week of a month is always complete.
   const weekdayNames = weeks[1].map((date) => date && formatDate(date, 'weekday'));
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.picker}>
       <Row justify="space-between">
         <IconButton
           variant="muted"
@@ -90,7 +91,7 @@ export function DatePicker({
           </AppText>
         ))}
       </Row>
-      <Row wrap style={styles.grid}>
+      <Row wrap>
         {weeks
           .flat()
           .map((date, index) =>
@@ -123,6 +124,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   column: { width: getCellWidth(COLUMN_COUNT) },
-  // A fixed height keeps the arrows still while the month changes.
-  grid: { height: MAX_WEEK_COUNT * SIZE.touchTarget, alignContent: 'flex-start' },
+  // The height of a six-week month, so that the sheet and its arrows never move.
+  picker: { minHeight: 344 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useStores';
@@ -24,7 +25,7 @@ export function MonthPicker({ selectedMonth, onSelect }: MonthPickerProps): Reac
   const [january, setJanuary] = useState(`${selectedMonth.slice(0, 4)}-01`);
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => shiftMonth(january, index));
   return (
-    <Column gap="md">
+    <Column gap="md" style={styles.picker}>
       <Row justify="space-between">
         <IconButton
           variant="muted"
@@ -40,7 +41,7 @@ export function MonthPicker({ selectedMonth, onSelect }: MonthPickerProps): Reac
           onPress={() => setJanuary(shiftMonth(january, MONTHS_PER_YEAR))}
         />
       </Row>
-      <Row wrap>
+      <Row wrap style={styles.grid}>
         {months.map((month) => (
           <GridCell
             key={month}
@@ -56,3 +57,8 @@ export function MonthPicker({ selectedMonth, onSelect }: MonthPickerProps): Reac
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { flexGrow: 1 },
+  grid: { flexGrow: 1, alignContent: 'space-around' },
+});
