@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e', testIgnore: 'gallery/**' },
     { name: 'screenshots', testDir: 'e2e/gallery', use: { deviceScaleFactor: 2 } },
+    { name: 'timings', testDir: 'bench' },
   ],
   use: {
     baseURL: `http://localhost:${APP_PORT}`,

@@ -77,5 +77,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
   services.billing = await createDevBilling(services, options);
   if (options.scenario)
     await loadScenario(options.scenario, services.storage, toCalendarDate(services.clock.now()));
+  // bench/screens.spec.ts times the launch from this mark.
+  performance.mark('servicesReady');
   return services;
 }
