@@ -121,6 +121,21 @@ it('returns to the draft when it is closed', async () => {
   expectFieldValue('Name', 'Rice Toner');
 });
 
+it.each(['Add photo', 'AI search'])(
+  'marks "%s" with a lock until premium is active',
+  async (name) => {
+    const listLockIcons = () => getButton(name).findAllByProps({ name: 'lock-closed' });
+    const { billing } = await renderApp();
+    await pressButton('Add product');
+    expect(listLockIcons()).not.toHaveLength(0);
+
+    billing.isSubscribed = true;
+    await returnToForeground();
+
+    expect(listLockIcons()).toHaveLength(0);
+  },
+);
+
 describe('the cached entitlement', () => {
   it.each([
     [6, 'New product'],
