@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
@@ -33,7 +34,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            // VoiceOver does not announce the tab role.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={t(`tab.${name}`)}
             aria-selected={isSelected}
             onPress={() => {

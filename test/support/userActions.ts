@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { TRANSITION_MS } from '@/theme';
@@ -48,7 +48,7 @@ export async function selectOption(name: TextMatch) {
 }
 
 export async function openTab(name: string) {
-  await pressElement(screen.getByRole('tab', { name }));
+  await pressElement(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
 }
 
 export async function enterText(label: string, text: string) {

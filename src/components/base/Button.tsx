@@ -55,7 +55,8 @@ export function Button({
       style={[styles.button, disabled ? styles.disabled : styles[variant]]}
     >
       {variant === 'primary' && !disabled && <Gradient variant="brand" style={styles.gradient} />}
-      <Row gap="xs" justify="center" style={isLoading && styles.hidden}>
+      {/* Flattening this view while its screen is being removed crashes Android. */}
+      <Row collapsable={false} gap="xs" justify="center" style={isLoading && styles.hidden}>
         {icon && <Icon name={icon} color={labelColor} />}
         <AppText
           variant={variant === 'text' ? 'bodyStrong' : 'button'}

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -38,6 +39,11 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const hideToast = useToastStore((state) => state.hideToast);
   const { message, isError, action } = toast;
   useAnnouncement(message);
+
+  // On iOS, the keyboard would cover the toast.
+  useEffect(() => {
+    if (toast.isError) Keyboard.dismiss();
+  }, [toast]);
 
   function handleAction(): void {
     hideToast();

@@ -115,5 +115,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   // The native slider handles the touches over the drawn track. iOS ignores views below 0.01.
-  slider: { position: 'absolute', width: '100%', height: SIZE.touchTarget, opacity: 0.02 },
+  slider: {
+    position: 'absolute',
+    // Stretches Android's SeekBar to the full height.
+    flexDirection: 'row',
+    width: '100%',
+    height: SIZE.touchTarget,
+    opacity: 0.02,
+  },
 }));

@@ -49,7 +49,12 @@ function ConfirmDialog({
   return (
     <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={styles.scrim}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
-        <Column gap="xl" onAccessibilityEscape={() => onAnswer(false)} style={styles.dialog}>
+        <Column
+          gap="xl"
+          collapsable={false}
+          onAccessibilityEscape={() => onAnswer(false)}
+          style={styles.dialog}
+        >
           <Column gap="sm" align="center">
             <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
             <AppText role="heading" variant="heading" align="center">

@@ -74,6 +74,7 @@ function Sheet<Result>({ render, onClosed }: SheetProps<Result>): ReactElement {
     >
       <BottomSheetScrollView>
         <View
+          collapsable={false}
           onAccessibilityEscape={() => setClosing({})}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
         >
