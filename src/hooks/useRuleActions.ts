@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useConfirm } from '@/components/base/overlay/ConfirmDialog';
 import { findDuplicateRule } from '@/lib/ingredients';
 import { MAX_RULE_NAME_LENGTH } from '@/lib/limits';
 import { countCharacters } from '@/lib/text';
@@ -21,6 +22,20 @@ export function useRuleActions(): RuleActions {
   const ruleStore = useStores().rules;
   const showToast = useToastStore((state) => state.showToast);
   const { runAction } = useAction();
+  const confirm = useConfirm();
+
+  /** A rule's aliases can name other ingredients, which would move with it. */
+  async function confirmMove(rule: IngredientRule, kind: RuleKind): Promise<boolean> {
+    if (rule.aliases.length === 0) return true;
+    return confirm({
+      icon: 'swap-horizontal',
+      title: t('rule.moveAllTitle'),
+      message: t('rule.moveAllMessage', {
+        names: [rule.name, ...rule.aliases].join(t('common.separator')),
+      }),
+      confirmLabel: t('rule.moveTo', { list: t(`rule.kind.${kind}`) }),
+    });
+  }
 
   return {
     addRules: (kind, names) =>
@@ -35,6 +50,7 @@ export function useRuleActions(): RuleActions {
           const { rules, saveRule } = ruleStore.getState();
           const newRule = { name, aliases: [], note: '' };
           const existingRule = findDuplicateRule(newRule, rules);
+          if (existingRule && !(await confirmMove(existingRule, kind))) return;
           await saveRule({ ...(existingRule ?? newRule), kind }, existingRule?.id);
         }
         playSaveHaptic();

@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 
 export const RADIUS = { input: 14, tile: 16, button: 20, card: 24, sheet: 28, pill: 999 };
 

@@ -7,17 +7,20 @@ import { describeName } from '@/lib/ingredients';
 
 const COLLAPSED_NAME_COUNT = 8;
 
-/** Says what a rule called `name` matches besides its own spelling. */
-export function RuleCoverage({ name }: { name: string }): ReactElement {
+/** Says what a rule matches besides `ruleNames`, which are its name and aliases. */
+export function RuleCoverage({ ruleNames }: { ruleNames: string[] }): ReactElement {
   const { t } = useTranslation();
   const { getIngredientName, joinNames } = useCatalogText();
   const [isExpanded, setIsExpanded] = useState(false);
-  const description = describeName(name);
-  const isGroup = description.type === 'group';
-  const synonyms =
-    description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
-  const names = isGroup ? description.members.map(getIngredientName) : synonyms;
 
+  function listCoveredNames(name: string): string[] {
+    const description = describeName(name);
+    if (description.type === 'group') return description.members.map(getIngredientName);
+    return description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
+  }
+
+  const isGroup = describeName(ruleNames[0]).type === 'group';
+  const names = [...new Set(ruleNames.flatMap(listCoveredNames))];
   if (names.length === 0) {
     return <Banner tone="neutral" icon="information-circle" message={t('rule.spellingOnly')} />;
   }

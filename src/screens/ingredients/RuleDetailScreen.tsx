@@ -78,7 +78,7 @@ export function RuleDetailScreen({
               {t('rule.aliasList', { names: joinNames(rule.aliases) })}
             </AppText>
           )}
-          <RuleCoverage name={rule.name} />
+          <RuleCoverage ruleNames={[rule.name, ...rule.aliases]} />
         </HeaderPanel>
       </CardSectionList>
     </Screen>

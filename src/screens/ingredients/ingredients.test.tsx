@@ -157,6 +157,35 @@ describe('the form', () => {
     expect(await readRules(services)).toEqual([{ ...ETHANOL, kind: 'good' }]);
   });
 
+  it('refuses an alias that is on the other list and keeps both lists', async () => {
+    const services = await openIngredients();
+    await selectOption('Good · 0');
+    await fillNewRule('Squalane');
+    await enterText(ALIAS_FIELD, 'Ethanol');
+    await pressButton('Save');
+
+    expectAlert('This is already on your Watch list as “Ethanol”.');
+    expect(await readRules(services)).toEqual([ETHANOL]);
+  });
+
+  it('lists the members of a group that is given as an alias', async () => {
+    await openIngredients();
+    await fillNewRule('My preservatives');
+    await enterText(ALIAS_FIELD, 'Parabens');
+
+    expectText(/^Also finds: Methylparaben/);
+  });
+
+  it('asks before an ingredient moves a rule with aliases', async () => {
+    await openIngredients();
+    await pressButton(/Check a label/);
+    await pasteText('Spirit');
+    await pressButton('Spirit: to watch');
+    await pressButton('Move to Good');
+
+    expectText('You saved these as one entry, so they move together: Ethanol, Spirit');
+  });
+
   it('names the alias limit when a move would merge past it', async () => {
     const services = await openIngredients();
     await selectOption('Good · 0');

@@ -5,7 +5,7 @@ import { Button } from '@/components/base/Button';
 import { Note } from '@/components/base/Note';
 import { SheetHeader, useSheet } from '@/components/base/overlay/Sheet';
 import { describeReport, MatchList } from '@/components/domain/MatchList';
-import { useRuleIndex } from '@/hooks/useRuleIndex';
+import { useHasWatchRules, useRuleIndex } from '@/hooks/useRuleIndex';
 import { checkProductLabel, type LabelReport } from '@/lib/ingredients';
 import type { Product } from '@/types/records';
 
@@ -28,10 +28,15 @@ interface MatchSheetProps {
 
 function MatchSheet({ product, report, onClose }: MatchSheetProps): ReactElement {
   const { t } = useTranslation();
+  const hasWatchRules = useHasWatchRules();
   return (
     <>
       <SheetHeader
-        title={describeReport(report, t)}
+        title={
+          hasWatchRules
+            ? describeReport(report, t)
+            : t('label.goodHeadline', { count: report.goodEntryCount })
+        }
         subtitle={t('product.saved', { name: product.name })}
       />
       <MatchList report={report} />

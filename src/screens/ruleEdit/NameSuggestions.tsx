@@ -4,8 +4,8 @@ import { useWatch, type Control } from 'react-hook-form';
 import { Chip, ChipGroup } from '@/components/base/Chip';
 import { Column } from '@/components/base/Layout';
 import { RuleCoverage } from '@/components/domain/RuleCoverage';
-import { suggestCatalogNames } from '@/lib/ingredients';
-import { MAX_RULE_NAME_LENGTH } from '@/lib/limits';
+import { splitAliases, suggestCatalogNames } from '@/lib/ingredients';
+import { MAX_ALIAS_COUNT, MAX_RULE_NAME_LENGTH } from '@/lib/limits';
 import { countCharacters } from '@/lib/text';
 
 import type { RuleFormValues } from './ruleForm';
@@ -19,6 +19,7 @@ interface NameSuggestionsProps {
 
 export function NameSuggestions({ control, onSelect }: NameSuggestionsProps): ReactElement | null {
   const name = useDeferredValue(useWatch({ control, name: 'name' })).trim();
+  const aliasText = useDeferredValue(useWatch({ control, name: 'aliasText' }));
   if (name === '' || countCharacters(name) > MAX_RULE_NAME_LENGTH) return null;
 
   const suggestions = suggestCatalogNames(name, MAX_SUGGESTION_COUNT).filter(
@@ -38,7 +39,7 @@ export function NameSuggestions({ control, onSelect }: NameSuggestionsProps): Re
           ))}
         </ChipGroup>
       )}
-      <RuleCoverage name={name} />
+      <RuleCoverage ruleNames={[name, ...splitAliases(aliasText).slice(0, MAX_ALIAS_COUNT)]} />
     </Column>
   );
 }

@@ -39,11 +39,12 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
     exitForm();
   }
 
+  function describeDuplicate(duplicate: IngredientRule): string {
+    return t('rule.duplicate', { name: duplicate.name, list: t(`rule.kind.${duplicate.kind}`) });
+  }
+
   async function resolveDuplicate(input: RuleInput, duplicate: IngredientRule): Promise<void> {
-    const message = t('rule.duplicate', {
-      name: duplicate.name,
-      list: t(`rule.kind.${duplicate.kind}`),
-    });
+    const message = describeDuplicate(duplicate);
     if (ruleId || duplicate.kind === input.kind)
       return setError('name', { message }, { shouldFocus: true });
     const aliases = [...new Set([...duplicate.aliases, ...input.aliases])];
@@ -71,7 +72,16 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
 
   async function submitForm({ aliasText, ...values }: RuleFormValues): Promise<void> {
     const input = { ...values, aliases: splitAliases(aliasText) };
-    const duplicate = findDuplicateRule({ ...input, id: ruleId }, rules);
+    const duplicate = findDuplicateRule({ id: ruleId, name: input.name, aliases: [] }, rules);
+    const otherRules = rules.filter((rule) => rule !== duplicate);
+    const aliasDuplicate = findDuplicateRule({ ...input, id: ruleId }, otherRules);
+    if (aliasDuplicate) {
+      return setError(
+        'aliasText',
+        { message: describeDuplicate(aliasDuplicate) },
+        { shouldFocus: true },
+      );
+    }
     await (duplicate ? resolveDuplicate(input, duplicate) : saveAndExit(input, ruleId));
   }
 

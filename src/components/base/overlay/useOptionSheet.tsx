@@ -19,7 +19,6 @@ export interface SheetOption<Value> {
 
 interface OptionSheetOptions<Value> {
   title: string;
-  subtitle?: string;
   options: SheetOption<Value>[];
   /** With a selected value the sheet is a choice; without one it is a menu of actions. */
   selectedValue?: Value;
@@ -32,10 +31,10 @@ type ChooseOption = <Value extends string>(
 export function useOptionSheet(): ChooseOption {
   const showSheet = useSheet();
   return useCallback<ChooseOption>(
-    ({ title, subtitle, options, selectedValue }) =>
+    ({ title, options, selectedValue }) =>
       showSheet((close) => (
         <>
-          <SheetHeader title={title} subtitle={subtitle} />
+          <SheetHeader title={title} />
           <View>
             {options.map(({ value, label, description, icon, tone }) => (
               <ListRow
