@@ -3,6 +3,7 @@ export type DataErrorCode =
   | 'premiumRequired'
   | 'ruleLimit'
   | 'valueTooLarge'
+  | 'exportDateNotSaved'
   | 'notABackup'
   | 'backupTruncated'
   | 'backupDamaged'

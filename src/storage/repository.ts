@@ -9,6 +9,7 @@ import { filterStaleKeys, getProductKey, getSectionKey, isDataKey, POINTER_KEY }
 import { parsePointer, serialisePointer } from './pointer';
 import type { ProgressListener } from './progress';
 import { type LoadedDataset, readGeneration } from './readGeneration';
+import { createSectionReader } from './readSection';
 import { serialiseValue } from './storedValue';
 import { writeGeneration } from './writeGeneration';
 
@@ -24,6 +25,7 @@ export interface Repository {
 }
 
 export function createRepository(storage: KeyValueStorage): Repository {
+  const readSection = createSectionReader(storage);
   let loadedGenerationId: string | null = null;
   /** The last known value of the pointer key; undefined if it has never been read. */
   let pointerText: string | null | undefined;
@@ -62,7 +64,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
       pointerText = await storage.getItem(POINTER_KEY);
       const generationId =
         pointerText === null ? await createFirstGeneration() : parsePointer(pointerText);
-      const loadedDataset = await readGeneration(storage, generationId);
+      const loadedDataset = await readGeneration(storage, generationId, readSection);
       loadedGenerationId = generationId;
       return loadedDataset;
     },

@@ -24,3 +24,16 @@ export function serialiseValue(value: unknown): string {
   assertValueSize(countUtf8Bytes(json));
   return json.padEnd(MIN_VALUE_LENGTH);
 }
+
+/** Returns undefined when `text` is not JSON of the expected shape. */
+export function parseStoredValue<Value>(
+  text: string,
+  hasShape: (value: Value) => boolean,
+): Value | undefined {
+  try {
+    const value: Value = JSON.parse(text);
+    return hasShape(value) ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}

@@ -34,6 +34,25 @@ describe('loadData', () => {
     expect(listProductNames(stores)).toEqual(['Rice Toner', 'Night Cream']);
   });
 
+  it.each(['settings', 'analysis'])(
+    'loads the products when %s is corrupt',
+    async (sectionName) => {
+      const { services } = await launchPopulatedStores();
+      await services.storage.setItem(await findKey(services, sectionName), '{');
+      expect(listProductNames(await launchStores(services))).toEqual(['Rice Toner', 'Night Cream']);
+    },
+  );
+
+  it('stays unreadable on retry when a failed read dropped the rules key', async () => {
+    const { services } = await launchPopulatedStores();
+    const rulesKey = await findKey(services, 'rules');
+    await services.storage.setItem(rulesKey, '{');
+    const stores = await launchStores(services);
+    await services.storage.removeItem(rulesKey);
+    await stores.dataset.getState().loadData();
+    expect(stores.dataset.getState().status).toBe('unreadable');
+  });
+
   it('deletes a photo that no record references', async () => {
     const { services } = await launchPopulatedStores();
     const photoUris = await services.photos.listPhotos();

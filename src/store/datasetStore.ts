@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { attemptCleanup } from '@/lib/cleanup';
 import { stageBackup, type StagedBackup, writeBackup } from '@/storage/backup';
 import { IndeterminateWriteError } from '@/storage/commitValue';
+import { DataError } from '@/storage/dataError';
 import { type Dataset, EMPTY_DATASET, listPhotoUris } from '@/storage/dataset';
 import { deletePhotos, deleteUnreferencedPhotos } from '@/storage/photoCleanup';
 import { NewerVersionError } from '@/storage/pointer';
@@ -85,7 +86,14 @@ export function createDatasetStore(
           return writeBackup(context, getDataset(stores), exportedAt, onProgress);
         });
         await backupFiles.shareFile(fileUri);
-        await stores.settings.getState().updateSettings({ lastExportAt: exportedAt.toISOString() });
+        await stores.settings
+          .getState()
+          .updateSettings({ lastExportAt: exportedAt.toISOString() })
+          .catch((cause) => {
+            throw new DataError('exportDateNotSaved', 'The write of lastExportAt failed', {
+              cause,
+            });
+          });
       },
 
       pickBackup: async (onProgress) => {

@@ -86,6 +86,7 @@ export const common = {
     ruleLimit: 'Your lists can hold {{ruleLimit}} ingredients. Delete one to add another.',
     valueTooLarge:
       'This has reached its size limit of 1.8 MB. Shorten or delete some older entries.',
+    exportDateNotSaved: "The backup was created, but the date of this export couldn't be saved.",
     notABackup: "This file isn't a Najimi backup. Nothing was changed.",
     backupTruncated: 'This backup is cut short. Copy or download it again. Nothing was changed.',
     backupDamaged: 'Part of this backup is damaged. Try another copy. Nothing was changed.',
