@@ -45,17 +45,17 @@ function buildRange(firstValue: number, length: number) {
 
 describe('permission', () => {
   it('is null until it is read', async () => {
-    const { store } = createFixture(DENIED);
+    const { store, reconcileRecords } = createFixture(DENIED);
     expect(store.getState().permission).toBeNull();
-    await store.getState().refreshPermission();
+    await reconcileRecords([]);
     expect(store.getState().permission).toEqual(DENIED);
   });
 
   it('keeps its identity when a read finds no change', async () => {
-    const { store, notifications } = createFixture();
-    await store.getState().refreshPermission();
+    const { store, notifications, reconcileRecords } = createFixture();
+    await reconcileRecords([]);
     notifications.permission = { ...GRANTED };
-    await store.getState().refreshPermission();
+    await reconcileRecords([]);
     expect(store.getState().permission).toBe(GRANTED);
   });
 
@@ -77,9 +77,9 @@ describe('permission', () => {
   });
 
   it('stays null when the service rejects', async () => {
-    const { store, notifications } = createFixture();
+    const { store, notifications, reconcileRecords } = createFixture();
     jest.spyOn(notifications, 'getPermission').mockRejectedValue(NATIVE_ERROR);
-    await store.getState().refreshPermission();
+    await reconcileRecords([]);
     await store.getState().requestPermission('Reminders');
     expect(store.getState().permission).toBeNull();
   });

@@ -16,10 +16,9 @@ export interface ReminderWording {
 export interface ReminderState {
   /** Null until it has been read. */
   permission: NotificationPermission | null;
-  refreshPermission(): Promise<void>;
   /** Shows the system prompt if it can still appear, then repeats the last reconciliation. */
   requestPermission(channelName: string): Promise<void>;
-  /** Makes the device's notifications match `records`. Overlapping calls run in order. */
+  /** Makes the notifications match `records` and reads `permission`. Calls run in order. */
   reconcileReminders(
     records: ProductRecord[],
     reminderTime: string,
@@ -95,9 +94,6 @@ export function createReminderStore({
 
     return {
       permission: null,
-      async refreshPermission() {
-        await readPermission().catch(() => undefined);
-      },
       requestPermission: (channelName) => promptForPermission(channelName).catch(() => undefined),
       reconcileReminders: (records, reminderTime, wording) =>
         enqueueReconciliation({ records, reminderTime, ...wording }),

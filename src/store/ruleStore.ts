@@ -37,7 +37,7 @@ export function createRuleStore({
   const formerIndexByRuleId = new Map<string, number>();
 
   return createStore<RuleState>()((set, get) => {
-    function findRuleIndex(ruleId: string): number {
+    function findIndexById(ruleId: string): number {
       return get().rules.findIndex(({ id }) => id === ruleId);
     }
 
@@ -54,7 +54,7 @@ export function createRuleStore({
     }
 
     function updateRule(rule: IngredientRule): Promise<void> {
-      if (findRuleIndex(rule.id) < 0) throw new Error(`ruleId ${rule.id} does not exist`);
+      if (findIndexById(rule.id) < 0) throw new Error(`ruleId ${rule.id} does not exist`);
       return commitRules(
         get().rules.map((savedRule) => (savedRule.id === rule.id ? rule : savedRule)),
       );
@@ -72,7 +72,7 @@ export function createRuleStore({
 
       deleteRule: (ruleId) =>
         enqueueTask(async () => {
-          const index = findRuleIndex(ruleId);
+          const index = findIndexById(ruleId);
           if (index < 0) return;
           await commitRules(get().rules.filter(({ id }) => id !== ruleId));
           formerIndexByRuleId.set(ruleId, index);
@@ -80,7 +80,7 @@ export function createRuleStore({
 
       restoreRule: (rule) =>
         enqueueTask(async () => {
-          if (findRuleIndex(rule.id) < 0) await insertRule(buildRule(rule, rule.id));
+          if (findIndexById(rule.id) < 0) await insertRule(buildRule(rule, rule.id));
         }),
     };
   });

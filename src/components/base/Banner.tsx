@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
 
-export interface LabelledAction {
+interface LabelledAction {
   label: string;
   onPress: () => void;
 }

@@ -32,7 +32,7 @@ export function Field({ label, accessory, error, children }: FieldProps): ReactE
   );
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);
   return (
     <Row gap="xs" align="flex-start">

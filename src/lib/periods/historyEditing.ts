@@ -18,7 +18,7 @@ export function hasSharedBoundary(periods: Period[], index: number): boolean {
 }
 
 /** Returns the index of the period that ends at the boundary to which `field` belongs. */
-export function getBoundaryIndex(index: number, field: PeriodDateField): number {
+function getBoundaryIndex(index: number, field: PeriodDateField): number {
   return field === 'endDate' ? index : index - 1;
 }
 

@@ -1,12 +1,12 @@
-import { getReminderState } from './reminderState';
+import { getDueStatus } from './dueStatus';
 
-describe('getReminderState', () => {
+describe('getDueStatus', () => {
   it('is upcoming on the day before', () => {
-    expect(getReminderState('2027-01-20', '2027-01-19')).toEqual({ kind: 'upcoming' });
+    expect(getDueStatus('2027-01-20', '2027-01-19')).toEqual({ kind: 'upcoming' });
   });
 
   it('is due on the date itself', () => {
-    expect(getReminderState('2027-01-20', '2027-01-20')).toEqual({ kind: 'dueToday' });
+    expect(getDueStatus('2027-01-20', '2027-01-20')).toEqual({ kind: 'dueToday' });
   });
 
   it.each([
@@ -14,6 +14,6 @@ describe('getReminderState', () => {
     ['2026-12-30', '2027-01-02', 3],
     ['2028-02-28', '2028-03-01', 2],
   ])('counts %s on %s as overdue by %i', (reminderDate, today, dayCount) => {
-    expect(getReminderState(reminderDate, today)).toEqual({ kind: 'overdue', dayCount });
+    expect(getDueStatus(reminderDate, today)).toEqual({ kind: 'overdue', dayCount });
   });
 });

@@ -1,13 +1,10 @@
 import { countDaysBetween } from '@/lib/dates';
 import type { CalendarDate } from '@/types/records';
 
-export type ReminderDueState =
+export type DueStatus =
   { kind: 'upcoming' } | { kind: 'dueToday' } | { kind: 'overdue'; dayCount: number };
 
-export function getReminderState(
-  reminderDate: CalendarDate,
-  today: CalendarDate,
-): ReminderDueState {
+export function getDueStatus(reminderDate: CalendarDate, today: CalendarDate): DueStatus {
   if (reminderDate > today) return { kind: 'upcoming' };
   if (reminderDate === today) return { kind: 'dueToday' };
   return { kind: 'overdue', dayCount: countDaysBetween(reminderDate, today) };

@@ -1,2 +1,2 @@
-export * from './reminderState';
+export * from './dueStatus';
 export * from './schedulePlan';
