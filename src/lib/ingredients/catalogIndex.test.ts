@@ -1,6 +1,6 @@
 import { getMatchConfidence } from '../../../test/support/ingredientMatching';
-import { getCatalogGroup, getCatalogIngredient, listGroupMembers, parseIngredientList } from '.';
-import { findCatalogRecord, listCatalogRecords } from './catalogIndex';
+import { getCatalogGroup, getCatalogIngredient, parseIngredientList } from '.';
+import { findCatalogRecord, listCatalogRecords, listGroupMembers } from './catalogIndex';
 
 describe('the catalog index', () => {
   it('gives no name to two ingredients or groups', () => {

@@ -7,7 +7,7 @@ export type CatalogItem =
   | { type: 'ingredient'; ingredient: CatalogIngredient }
   | { type: 'group'; group: CatalogGroup; members: CatalogIngredient[] };
 
-export interface CatalogRecord {
+interface CatalogRecord {
   item: CatalogItem;
   /** Undefined for a group. */
   catalogId?: string;

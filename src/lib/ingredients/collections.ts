@@ -1,5 +1,5 @@
 /** Shared by the many results that are empty, to save allocations. */
-export const NONE: readonly never[] = [];
+export const EMPTY_LIST: readonly never[] = [];
 
 export function appendToKey<Key, Value>(map: Map<Key, Value[]>, key: Key, value: Value): void {
   const values = map.get(key);

@@ -1,6 +1,6 @@
 export { CATALOG_GROUPS } from './catalog';
-export type { CatalogGroup, CatalogIngredient, GroupId, IngredientRole } from './catalog/types';
-export { getCatalogGroup, getCatalogIngredient, listGroupMembers } from './catalogIndex';
+export type { CatalogGroup, CatalogIngredient, GroupId } from './catalog/types';
+export { getCatalogGroup, getCatalogIngredient } from './catalogIndex';
 export { compareIngredients, type IngredientComparison } from './compareIngredients';
 export { checkLabel, type LabelFindings, type LabelReport } from './matching/checkLabel';
 export { findRuleMatches } from './matching/findRuleMatches';
@@ -11,8 +11,6 @@ export { parseIngredientList } from './parser/parseIngredientList';
 export {
   findPatterns,
   type IngredientPattern,
-  type PatternIngredient,
-  type PatternProduct,
   type PatternReport,
   type ProductOutcome,
 } from './patterns/findPatterns';
@@ -24,10 +22,10 @@ export {
   groupProductsByRule,
   type RuleProducts,
 } from './productLabels';
-export { describeName, findDuplicateRule, type NameDescription } from './ruleNames';
+export { describeName, findDuplicateRule } from './ruleNames';
 export { matchesIngredientQuery } from './searchIngredients';
-export { type CatalogSuggestion, preloadCatalog, suggestCatalogNames } from './suggestCatalogNames';
+export { preloadCatalog, suggestCatalogNames } from './suggestCatalogNames';
 export { normaliseName } from './text/normaliseName';
-export type { IngredientEntry, MatchableRule, MatchConfidence, RuleMatch } from './types';
+export type { IngredientEntry, MatchableRule, RuleMatch } from './types';
 export { splitAliases } from './splitAliases';
 export { foldText } from './text/lookupKey';

@@ -3,15 +3,15 @@ import { type CatalogItem, findCatalogRecord, isCatalogKey, resolveKey } from '.
 import { removeDuplicates } from './collections';
 import { removeAnnotations } from './parser/brackets';
 import { isKnownName, parseName } from './parser/parseName';
-import { cleanText } from './text/cleanText';
+import { normaliseLabelText } from './text/normaliseLabelText';
 import type { RuleNames } from './types';
 
 /** What a name matches besides its own spelling. */
-export type NameDescription = CatalogItem | { type: 'unknown' };
+type NameDescription = CatalogItem | { type: 'unknown' };
 
 /** A rule name is read like one label entry, so the rule `Aqua/Water` matches the entry `Water`. */
-export function listNameKeys(name: string): string[] {
-  const text = cleanText(name).trim();
+function listNameKeys(name: string): string[] {
+  const text = normaliseLabelText(name).trim();
   const { printedKey, identityKeys } = parseName(text);
   if (printedKey === '') return [];
   if (isCatalogKey(printedKey)) return [resolveKey(printedKey)];

@@ -1,11 +1,11 @@
 import { removeDuplicates } from './collections';
 import { splitAtCommas } from './parser/splitAtCommas';
-import { cleanText } from './text/cleanText';
+import { normaliseLabelText } from './text/normaliseLabelText';
 
 const ALIAS_DELIMITER = /[\n;、]/;
 
 /** Splits typed aliases at line breaks and at the commas that are not part of a name. */
 export function splitAliases(text: string): string[] {
-  const aliases = cleanText(text).split(ALIAS_DELIMITER).flatMap(splitAtCommas);
+  const aliases = normaliseLabelText(text).split(ALIAS_DELIMITER).flatMap(splitAtCommas);
   return removeDuplicates(aliases.map((alias) => alias.trim()).filter(Boolean));
 }

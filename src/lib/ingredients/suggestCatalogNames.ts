@@ -3,7 +3,7 @@ import { type CatalogItem, getRecordsByKey, listCatalogRecords } from './catalog
 import { foldText } from './text/lookupKey';
 
 /** `name` is the spelling that matched the query, in the language that the user typed. */
-export type CatalogSuggestion = CatalogItem & { name: string };
+type CatalogSuggestion = CatalogItem & { name: string };
 
 const DEFAULT_SUGGESTION_COUNT = 8;
 const MAX_QUERY_LENGTH = 100;

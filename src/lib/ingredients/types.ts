@@ -38,7 +38,7 @@ export type MatchableRule = Pick<IngredientRule, 'id' | 'kind' | 'name' | 'alias
 
 export type RuleNames = Pick<IngredientRule, 'name' | 'aliases'>;
 
-export type MatchConfidence = 'exact' | 'possible';
+type MatchConfidence = 'exact' | 'possible';
 
 /** A rule as reached through one lookup key. */
 export interface RuleTarget {

@@ -1,4 +1,5 @@
-import { buildRuleIndex, findRuleMatches, listGroupMembers, parseIngredientList } from '..';
+import { buildRuleIndex, findRuleMatches, parseIngredientList } from '..';
+import { listGroupMembers } from '../catalogIndex';
 import { CATALOG_GROUPS, CATALOG_INGREDIENTS } from '.';
 import type { GroupId } from './types';
 

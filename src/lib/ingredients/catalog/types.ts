@@ -1,5 +1,5 @@
 /** The most common function of an ingredient in a formula. A role is never a rating. */
-export type IngredientRole =
+type IngredientRole =
   | 'antioxidant'
   | 'chelatingAgent'
   | 'cleansingAgent'

@@ -1,4 +1,4 @@
-import { concatLists, NONE, removeDuplicates } from '../collections';
+import { concatLists, EMPTY_LIST, removeDuplicates } from '../collections';
 import type { IngredientEntry, RuleMatch } from '../types';
 import { isWatchTarget, type RuleIndex } from './ruleIndex';
 
@@ -15,7 +15,7 @@ export function findEntryMatches(
     const wrappedTargets = ruleIndex.findKeyTargets(removeDuplicates(entry.wrappedKeys));
     possible = concatLists(possible, wrappedTargets.filter(isWatchTarget));
   }
-  if (exact.length === 0 && possible.length === 0) return NONE;
+  if (exact.length === 0 && possible.length === 0) return EMPTY_LIST;
 
   const matches: RuleMatch[] = [];
   concatLists(exact, possible).forEach(({ rule, group, member }, index) => {

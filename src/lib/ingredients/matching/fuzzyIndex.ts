@@ -1,5 +1,5 @@
-import { appendToKey, NONE } from '../collections';
-import { hasCjkCharacter } from '../text/cleanText';
+import { appendToKey, EMPTY_LIST } from '../collections';
+import { hasCjkCharacter } from '../text/normaliseLabelText';
 import { isWithinEditDistance } from './editDistance';
 
 /** The shortest keys that tolerate one and two edits. A kana or Hangul syllable carries more. */
@@ -17,7 +17,7 @@ interface Candidate {
 }
 
 /** Candidates by key length, then by prefix and by suffix. */
-export type FuzzyIndex = (Map<string, Candidate[]> | undefined)[];
+type FuzzyIndex = (Map<string, Candidate[]> | undefined)[];
 
 function getMaxEditCount(key: string): number {
   if (key.length >= MIN_LENGTH_FOR_TWO_EDITS) return MAX_EDIT_COUNT;
@@ -58,7 +58,7 @@ export function buildFuzzyIndex(keys: Iterable<string>): FuzzyIndex {
 }
 
 function listCandidates(key: string, index: FuzzyIndex): readonly Candidate[] {
-  let candidates: readonly Candidate[] = NONE;
+  let candidates: readonly Candidate[] = EMPTY_LIST;
   const maxLength = Math.min(key.length + MAX_EDIT_COUNT, index.length - 1);
   for (let length = Math.max(key.length - MAX_EDIT_COUNT, 0); length <= maxLength; length += 1) {
     const candidatesByAffix = index[length];
@@ -66,7 +66,8 @@ function listCandidates(key: string, index: FuzzyIndex): readonly Candidate[] {
     const affixLength = getAffixLength(length);
     const byPrefix = candidatesByAffix.get(key.slice(0, affixLength));
     const bySuffix = candidatesByAffix.get(key.slice(-affixLength));
-    if (byPrefix || bySuffix) candidates = candidates.concat(byPrefix ?? NONE, bySuffix ?? NONE);
+    if (byPrefix || bySuffix)
+      candidates = candidates.concat(byPrefix ?? EMPTY_LIST, bySuffix ?? EMPTY_LIST);
   }
   return candidates;
 }
@@ -74,7 +75,7 @@ function listCandidates(key: string, index: FuzzyIndex): readonly Candidate[] {
 /** The indexed keys within a small edit distance of `key` that have the same designators. */
 export function findSimilarKeys(key: string, index: FuzzyIndex): readonly string[] {
   const candidates = listCandidates(key, index);
-  if (candidates.length === 0) return NONE;
+  if (candidates.length === 0) return EMPTY_LIST;
   const characterMask = calculateCharacterMask(key);
   return candidates
     .filter(

@@ -5,9 +5,9 @@ import {
   listCoveredRecords,
   resolveKey,
 } from '../catalogIndex';
-import { NONE } from '../collections';
+import { EMPTY_LIST } from '../collections';
 import { isCompoundName } from '../parser/synonyms';
-import { hasCjkCharacter } from '../text/cleanText';
+import { hasCjkCharacter } from '../text/normaliseLabelText';
 import { foldText, toLookupKey } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 
@@ -77,6 +77,6 @@ export function listPossibleKeys(name: ParsedName): readonly string[] {
   if (name.catalogId === undefined) return listMemberKeys(name.identityKeys[0]);
   // The catalog tells its own names apart: orange flower oil is not `Orange Oil`.
   return name.partialKeys.length === 0
-    ? NONE
+    ? EMPTY_LIST
     : name.partialKeys.filter((key) => !isCatalogKey(key));
 }

@@ -1,6 +1,6 @@
 import { createLazyValue, memoiseByObject } from '@/lib/memoise';
 import { findCatalogRecord, isCatalogKey, listCoveredRecords, resolveKey } from '../catalogIndex';
-import { appendToKey, concatLists, NONE, removeDuplicates } from '../collections';
+import { appendToKey, concatLists, EMPTY_LIST, removeDuplicates } from '../collections';
 import { listNormalisedKeys } from '../normalisedFields';
 import { listRuleKeys } from '../ruleNames';
 import { toLookupKey } from '../text/lookupKey';
@@ -8,7 +8,7 @@ import type { MatchableRule, ParsedName, RuleTarget } from '../types';
 import { buildFuzzyIndex, findSimilarKeys } from './fuzzyIndex';
 import { listPossibleKeys } from './possibleKeys';
 
-export interface NameTargets {
+interface NameTargets {
   exact: readonly RuleTarget[];
   /** Watch rules only: an uncertain good ingredient is not worth showing. */
   possible: readonly RuleTarget[];
@@ -63,8 +63,8 @@ function createSpellingSearch(
   const catalogIndex = buildFuzzyIndex(catalogKeys);
   const customIndex = buildFuzzyIndex(customKeys);
   return ({ keys, unknownNames }) => {
-    if (unknownNames.length === 0 && customKeys.size === 0) return NONE;
-    let similarKeys: readonly string[] = NONE;
+    if (unknownNames.length === 0 && customKeys.size === 0) return EMPTY_LIST;
+    let similarKeys: readonly string[] = EMPTY_LIST;
     for (let index = 0; index < keys.length; index += 1) {
       const key = keys[index];
       similarKeys = concatLists(similarKeys, findSimilarKeys(key, customIndex));
@@ -84,7 +84,7 @@ export const buildRuleIndex = memoiseByObject((rules: readonly MatchableRule[]):
   const getSpellingSearch = createLazyValue(() => createSpellingSearch(rules));
 
   function findKeyTargets(keys: readonly string[]): readonly RuleTarget[] {
-    let targets: readonly RuleTarget[] = NONE;
+    let targets: readonly RuleTarget[] = EMPTY_LIST;
     for (let index = 0; index < keys.length; index += 1) {
       const keyTargets = getTargetsByKey().get(keys[index]);
       if (keyTargets) targets = concatLists(targets, keyTargets);
@@ -98,7 +98,7 @@ export const buildRuleIndex = memoiseByObject((rules: readonly MatchableRule[]):
       exact: findKeyTargets(name.keys),
       possible:
         possibleKeys.length === 0
-          ? NONE
+          ? EMPTY_LIST
           : findKeyTargets(removeDuplicates(possibleKeys)).filter(isWatchTarget),
     };
   });

@@ -1,5 +1,5 @@
 import { isCatalogKey } from '../catalogIndex';
-import { hasCjkCharacter } from '../text/cleanText';
+import { hasCjkCharacter } from '../text/normaliseLabelText';
 import type { ParsedName } from '../types';
 import { joinWrappedName } from './joinWrappedName';
 import { isKnownName, parseName } from './parseName';

@@ -1,4 +1,4 @@
-import { hasCjkCharacter } from '../text/cleanText';
+import { hasCjkCharacter } from '../text/normaliseLabelText';
 
 /** A round or square bracket pair with at most one level of nesting. */
 const BRACKET = /[([]((?:[^()[\]]|[([][^()[\]]*[)\]])*)[)\]]/g;
@@ -6,7 +6,7 @@ const BRACKET_CHARACTER = /[()[\]]/g;
 /** In `トリ(カプリル酸/カプリン酸)グリセリル` or `POE(20)ソルビタン` the bracket is part of the name. */
 const STRUCTURAL_CONTENT = /[/・]|^C?\d/;
 
-export interface Annotation {
+interface Annotation {
   content: string;
   /** The rest of the name after the bracket: `Butter` in `Butyrospermum Parkii (Shea) Butter`. */
   suffix: string;

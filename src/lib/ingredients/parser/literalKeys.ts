@@ -1,5 +1,5 @@
 import { memoiseByText } from '@/lib/memoise';
-import { cleanText } from '../text/cleanText';
+import { normaliseLabelText } from '../text/normaliseLabelText';
 import { normaliseName } from '../text/normaliseName';
 import type { IngredientEntry } from '../types';
 
@@ -27,12 +27,13 @@ export function addLiteralKeys(
     const piece = untrimmedPiece.trim();
     nearestEntry = entryByName.get(piece) ?? nearestEntry;
     if (piece === nearestEntry.displayName || piece === '' || wrappedParts.has(piece)) return;
-    const cleanPiece = cleanText(piece);
+    const normalisedPiece = normaliseLabelText(piece);
     nearestEntry =
       entries
         .slice(nearestEntry.index + 1, nearestEntry.index + 1 + MAX_LOOKAHEAD)
         .find(
-          ({ displayName }) => cleanPiece.includes(displayName) || displayName.includes(cleanPiece),
+          ({ displayName }) =>
+            normalisedPiece.includes(displayName) || displayName.includes(normalisedPiece),
         ) ?? nearestEntry;
     nearestEntry.literalKeys.push(getLiteralKey(piece));
   });

@@ -1,5 +1,5 @@
 import { resolveKey } from '../catalogIndex';
-import { cleanText } from '../text/cleanText';
+import { normaliseLabelText } from '../text/normaliseLabelText';
 import type { IngredientEntry, ParsedName } from '../types';
 import { splitUndelimitedText } from './ambiguousDelimiters';
 import { joinWrappedName } from './joinWrappedName';
@@ -102,7 +102,9 @@ function mergeDuplicates(entries: IngredientEntry[]): IngredientEntry[] {
 
 /** Reads an ingredient list as labels print it, in time linear in the length of `text`. */
 export function parseIngredientList(text: string): IngredientEntry[] {
-  const { entries, wrappedParts } = readLines(markFootnotes(joinBrokenWords(cleanText(text))));
+  const { entries, wrappedParts } = readLines(
+    markFootnotes(joinBrokenWords(normaliseLabelText(text))),
+  );
   const distinctEntries = mergeDuplicates(splitSoleEntry(entries));
   addLiteralKeys(joinBrokenWords(text), distinctEntries, wrappedParts);
   return distinctEntries;

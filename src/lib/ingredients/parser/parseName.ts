@@ -1,6 +1,6 @@
 import { memoiseByText } from '@/lib/memoise';
 import { findCatalogRecord, getCatalogId, isCatalogKey, resolveKey } from '../catalogIndex';
-import { NONE, removeDuplicates } from '../collections';
+import { EMPTY_LIST, removeDuplicates } from '../collections';
 import { hasNameCharacter, toLookupKey } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { listAnnotations, removeAnnotations } from './brackets';
@@ -34,8 +34,8 @@ function parseSimpleName(displayName: string, text: string, printedKey: string):
     printedKey,
     keys: identityKeys[0] === printedKey ? identityKeys : [identityKeys[0], printedKey],
     identityKeys,
-    unknownNames: record ? NONE : [text],
-    partialKeys: NONE,
+    unknownNames: record ? EMPTY_LIST : [text],
+    partialKeys: EMPTY_LIST,
   };
 }
 
@@ -91,7 +91,7 @@ function parseCompositeName(displayName: string, text: string, printedKey: strin
   };
 }
 
-/** Reads every name that one entry of clean text carries, and resolves them through the catalog. */
+/** Reads every name that one entry of normalised text carries, and resolves them through the catalog. */
 export const parseName = memoiseByText((displayName): ParsedName => {
   const text = displayName.replace(CONCENTRATION, '').trim() || displayName;
   const printedKey = toLookupKey(text);

@@ -1,12 +1,12 @@
 import { memoiseByText } from '@/lib/memoise';
-import { NONE } from '../collections';
+import { EMPTY_LIST } from '../collections';
 import { hasNameCharacter } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { splitAtAmbiguousDelimiters } from './ambiguousDelimiters';
 import { isKnownName, parseCatalogName, parseName } from './parseName';
 import { splitSegment, WORD } from './splitSegment';
 
-export interface ParsedSegment {
+interface ParsedSegment {
   names: readonly ParsedName[];
   /** The keys of titles, footnotes and codes, which are not listed but can still match. */
   noteKeys: readonly string[];
@@ -15,10 +15,10 @@ export interface ParsedSegment {
 /** Words joined by single spaces or hyphens. Most segments are, and need no splitting. */
 const PLAIN_WORDS = new RegExp(`^${WORD}(?:[ -]${WORD})*$`);
 
-/** Parses the clean text between two commas or line breaks. Segments repeat across labels. */
+/** Parses the normalised text between two commas or line breaks. Segments repeat across labels. */
 export const parseSegment = memoiseByText((segment): ParsedSegment => {
   const catalogName = PLAIN_WORDS.test(segment) && parseCatalogName(segment);
-  if (catalogName) return { names: [catalogName], noteKeys: NONE };
+  if (catalogName) return { names: [catalogName], noteKeys: EMPTY_LIST };
   const names: ParsedName[] = [];
   const noteKeys: string[] = [];
   for (const { text, isNote } of splitSegment(segment)) {

@@ -1,4 +1,4 @@
-/** Stands for a comma inside a name during the split. Clean text has no full-width comma. */
+/** Stands for a comma inside a name during the split. Normalised text has no full-width comma. */
 const INNER_COMMA = '，';
 const INNER_COMMAS = /，/g;
 const COMMAS = /,/g;
@@ -32,7 +32,7 @@ function isInnerComma(line: string, offset: number): boolean {
   );
 }
 
-/** Splits one line of clean text at the commas that separate ingredients. */
+/** Splits one line of normalised text at the commas that separate ingredients. */
 export function splitAtCommas(line: string): string[] {
   if (!line.includes(',')) return [line];
   return line

@@ -1,4 +1,4 @@
-import { CJK_RANGES } from '../text/cleanText';
+import { CJK_RANGES } from '../text/normaliseLabelText';
 import { splitAtUnpairedBrackets } from './brackets';
 import { CONCENTRATION_SOURCE } from './parseName';
 import { splitAtCommas } from './splitAtCommas';

@@ -5,13 +5,13 @@ import { calculateFisherPValue } from './fisherExactTest';
 
 export type ProductOutcome = 'reacted' | 'tolerated';
 
-export interface PatternProduct {
+interface PatternProduct {
   id: string;
   entries: readonly IngredientEntry[];
   outcome: ProductOutcome;
 }
 
-export type PatternIngredient = Pick<IngredientEntry, 'displayName' | 'catalogId'>;
+type PatternIngredient = Pick<IngredientEntry, 'displayName' | 'catalogId'>;
 
 export interface IngredientPattern {
   /** Ingredients that occur in exactly the same products, which the records cannot tell apart. */

@@ -1,4 +1,4 @@
-export interface ContingencyTable {
+interface ContingencyTable {
   /** Products that contain the ingredient, among those with each outcome. */
   reactedWithCount: number;
   toleratedWithCount: number;

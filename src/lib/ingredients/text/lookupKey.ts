@@ -1,4 +1,4 @@
-import { cleanText } from './cleanText';
+import { normaliseLabelText } from './normaliseLabelText';
 import { isAscii, normaliseName } from './normaliseName';
 
 /**
@@ -22,7 +22,7 @@ const FOLDABLE_LETTER = /[\u00c0-\u036f\u3041-\u3096]/;
 const MAX_COLOUR_INDEX_LENGTH = 7;
 
 function foldLetters(text: string): string {
-  const lowerCaseText = cleanText(text).toLowerCase();
+  const lowerCaseText = normaliseLabelText(text).toLowerCase();
   if (!FOLDABLE_LETTER.test(lowerCaseText)) return lowerCaseText;
   return lowerCaseText
     .replace(ACCENTED_LETTERS, (letters) => letters.normalize('NFD').replace(COMBINING_ACCENT, ''))

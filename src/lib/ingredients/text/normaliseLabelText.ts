@@ -2,8 +2,8 @@
 export const CJK_RANGES = '\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u4e00-\\u9fff\\uac00-\\ud7a3';
 
 const CJK_CHARACTER = new RegExp(`[${CJK_RANGES}]`);
-/** Text without these characters is already clean, which saves the slow `normalize` call. */
-const UNCLEAN_CHARACTER = new RegExp(`[^\\n -~・${CJK_RANGES}]`);
+/** Text without these characters is already normalised, which saves the slow `normalize` call. */
+const UNNORMALISED_CHARACTER = new RegExp(`[^\\n -~・${CJK_RANGES}]`);
 
 /** Soft hyphens, zero-width and direction characters from web pages, and trademark signs. */
 const IGNORED_CHARACTER = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\ufeff®™]/g;
@@ -20,8 +20,8 @@ export function hasCjkCharacter(text: string): boolean {
 }
 
 /** Folds character widths, dashes, commas and line breaks to one form each. Keeps letter case. */
-export function cleanText(text: string): string {
-  if (!UNCLEAN_CHARACTER.test(text)) return text;
+export function normaliseLabelText(text: string): string {
+  if (!UNNORMALISED_CHARACTER.test(text)) return text;
   return text
     .replace(SOFT_HYPHEN_AT_LINE_END, '-')
     .replace(IGNORED_CHARACTER, '')
