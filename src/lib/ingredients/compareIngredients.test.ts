@@ -16,6 +16,10 @@ describe('compareIngredients', () => {
   it.each([
     ['香料', 'Parfum'],
     ['Testus Alba (Testnut) Oil', 'Testnut Oil'],
+    ['Retinyl Palmitate (Vitamin A)', 'Retinyl Palmitate'],
+    ['Vitamin E (Tocopheryl Acetate)', 'Tocopheryl Acetate'],
+    ['Silicone (Dimethicone)', 'Dimethicone'],
+    ['Testane (Glycerin)', 'Glycerin'],
     ['Testane 5%', 'TESTANE'],
   ])('shares %s with %s', (firstText, secondText) => {
     expect(compareTexts(firstText, secondText)).toMatchObject({
@@ -27,6 +31,11 @@ describe('compareIngredients', () => {
   it.each([
     ['Linalool', 'LinaIool'],
     ['Limonene Geraniol', 'Geraniol'],
+    ['Ascorbyl Glucoside (Vitamin C)', 'Ascorbyl Palmitate (Vitamin C)'],
+    ['Dimethicone (Silicone)', 'Cyclopentasiloxane (Silicone)'],
+    ['Testicone (Silicone)', 'Probicone (Silicone)'],
+    ['Retinyl Palmitate (Vitamin A)', 'Retinol'],
+    ['Retinol', 'Retinyl Palmitate (Vitamin A)'],
     ['Testane (nano)', 'Probane (nano)'],
     ['テスト酸(Ca/Na)', 'テスト酸(Ca/Al)'],
     ['1,2-Testanediol', '1,3-Probanediol'],

@@ -1,3 +1,4 @@
+import { isCatalogKey } from './catalogIndex';
 import type { IngredientEntry } from './types';
 
 export interface IngredientComparison {
@@ -11,12 +12,16 @@ export interface IngredientComparison {
 export function createEntryFilter(
   entries: readonly IngredientEntry[],
 ): (entry: IngredientEntry) => boolean {
-  const keys = new Set(entries.flatMap(({ name }) => name.keys));
   const identityKeys = new Set(entries.flatMap(({ name }) => name.identityKeys));
-  const isKey = (key: string): boolean => keys.has(key);
-  const isIdentityKey = (key: string): boolean => identityKeys.has(key);
+  // A catalog name counts only as an identity: `Retinyl Palmitate (Vitamin A)` is not Retinol.
+  const unknownKeys = new Set(
+    entries.flatMap(({ name }) => name.keys).filter((key) => !isCatalogKey(key)),
+  );
+  const isKey = (key: string): boolean => identityKeys.has(key) || unknownKeys.has(key);
+  const isUnknownIdentityKey = (key: string): boolean =>
+    identityKeys.has(key) && unknownKeys.has(key);
   // One side must be an identity, or two entries marked `(nano)` would be the same ingredient.
-  return ({ name }) => name.identityKeys.some(isKey) || name.keys.some(isIdentityKey);
+  return ({ name }) => name.identityKeys.some(isKey) || name.keys.some(isUnknownIdentityKey);
 }
 
 /** Drops an entry whose ingredients all occur earlier under other names: `Aqua, Water`. */

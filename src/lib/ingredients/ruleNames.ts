@@ -12,12 +12,14 @@ type NameDescription = CatalogItem | { type: 'unknown' };
 /** A rule name is read like one label entry, so the rule `Aqua/Water` matches the entry `Water`. */
 function listNameKeys(name: string): string[] {
   const text = normaliseLabelText(name).trim();
-  const { printedKey, identityKeys } = parseName(text);
+  const wholeName = parseName(text);
+  const { printedKey } = wholeName;
   if (printedKey === '') return [];
   if (isCatalogKey(printedKey)) return [resolveKey(printedKey)];
   // In `Salicylic Acid (BHA)` the bracket explains the name and is not a second ingredient.
   const mainName = parseName(removeAnnotations(text));
-  return [printedKey, ...(isKnownName(mainName) ? mainName.identityKeys : identityKeys)];
+  const { keys, identityKeys } = isKnownName(mainName) ? mainName : wholeName;
+  return [printedKey, ...identityKeys, ...keys.filter(isCatalogKey).map(resolveKey)];
 }
 
 /** The canonical keys of a rule's name and aliases, without the members of a group. */

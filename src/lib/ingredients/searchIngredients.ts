@@ -1,11 +1,15 @@
 import { memoiseByObject, memoiseByText } from '@/lib/memoise';
-import { listCoveredRecords } from './catalogIndex';
+import { getCatalogId, listCoveredRecords } from './catalogIndex';
+import { listPossibleKeys } from './matching/possibleKeys';
 import { getProductEntries, type LabelledProduct } from './productLabels';
 import { foldText, toLookupKey } from './text/lookupKey';
 import { isAscii } from './text/normaliseName';
+import type { IngredientEntry } from './types';
 
 const COMMA = /[,、，]/;
 const LINE_BREAKS = /\n/g;
+/** `tea` and `水` are catalog names, but more often a word or the first letters of another name. */
+const SHORT_KEY = /^(?:[a-z]{1,3}|.)$/;
 const MAX_CACHED_QUERY_COUNT = 50;
 
 /** The folded label between commas. In a list with commas a line break may divide a name. */
@@ -19,29 +23,39 @@ const getSearchText = memoiseByObject(({ ingredientsRaw }: LabelledProduct) => {
 const getProductFilter = memoiseByText((query): ((product: LabelledProduct) => boolean) => {
   const foldedQuery = foldText(query);
   if (foldedQuery === '' || foldedQuery === ',') return () => false;
-  const records = listCoveredRecords(toLookupKey(query));
+  const queryKey = toLookupKey(query);
+  const isIngredientName = getCatalogId(queryKey) !== undefined && !SHORT_KEY.test(queryKey);
+  const records = listCoveredRecords(queryKey);
   const spellings = records.flatMap(({ keys }) => keys);
   const asciiSpellings = spellings.filter(isAscii);
   const canonicalKeys = new Set(records.map(({ keys }) => keys[0]));
-  const isCanonicalKey = (key: string): boolean => canonicalKeys.has(key);
+  const isMatchingKey = (key: string): boolean =>
+    canonicalKeys.has(key) || key.startsWith(queryKey);
+  const isMatchingEntry = ({ name, literalKeys, wrappedKeys }: IngredientEntry): boolean =>
+    name.keys.some(isMatchingKey) ||
+    literalKeys.some(isMatchingKey) ||
+    wrappedKeys.some(isMatchingKey) ||
+    (name.unknownNames.length > 0 && listPossibleKeys(name).some(isMatchingKey));
   return (product) => {
     const searchText = getSearchText(product);
-    if (searchText.includes(foldedQuery)) return true;
+    const containsQuery = searchText.includes(foldedQuery);
+    if (containsQuery && (!isIngredientName || searchText.includes(`,${foldedQuery}`))) return true;
     if (spellings.length === 0) return false;
     const candidates = isAscii(searchText) ? asciiSpellings : spellings;
-    const spelling = candidates.find((candidate) => searchText.includes(candidate));
-    if (spelling === undefined) return false;
+    const printedSpellings = candidates.filter((candidate) => searchText.includes(candidate));
+    if (printedSpellings.length === 0 && !containsQuery) return false;
     // Parsing is the slow step, so it only decides whether a spelling is part of a longer name.
     return (
-      searchText.includes(`,${spelling},`) ||
-      getProductEntries(product).some(({ name }) => name.keys.some(isCanonicalKey))
+      printedSpellings.some((spelling) => searchText.includes(`,${spelling},`)) ||
+      getProductEntries(product).some(isMatchingEntry)
     );
   };
 }, MAX_CACHED_QUERY_COUNT);
 
 /**
- * True when the label contains `query` as text, or contains the catalog ingredient or a member of
- * the group that `query` names. An empty query matches nothing.
+ * A `query` that names a catalog ingredient finds that ingredient and the names that start with
+ * `query`. Any other finds its text anywhere in the label, and the members of the group that it
+ * names. An empty query matches nothing.
  */
 export function matchesIngredientQuery(product: LabelledProduct, query: string): boolean {
   return getProductFilter(query)(product);

@@ -11,6 +11,7 @@ describe('suggestCatalogNames', () => {
     ['리날', '리날룰'],
     ['리나', '리날룰'],
     ['리모ㄴ', '리모넨'],
+    ['BHA', 'BHA (Salicylic Acid)'],
     ['isothiazolinone', 'Methylisothiazolinone'],
   ])('completes %s to %s', (query, expectedName) => {
     expect(suggestNames(query)).toContain(expectedName);

@@ -12,12 +12,14 @@ export interface ParsedName {
   printedKey: string;
   /** The lookup keys that match exactly: `Parfum (Fragrance)` has both names and the whole. */
   keys: readonly string[];
-  /** The subset of `keys` that identifies the ingredient, without annotations such as `(nano)`. */
+  /** The subset of `keys` that identifies the ingredient, without annotations such as `(Vitamin C)`. */
   identityKeys: readonly string[];
   /** The names outside brackets that the catalog does not know. */
   unknownNames: readonly string[];
   /** `Lemon` and `Lemon Oil` for `Citrus Limon (Lemon) Peel Oil`. They give possible matches. */
   partialKeys: readonly string[];
+  /** The catalog name before a caption, as in `Linalool Show less`. It gives a possible match. */
+  leadingName?: ParsedName;
 }
 
 export interface IngredientEntry {

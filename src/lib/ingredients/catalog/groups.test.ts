@@ -72,6 +72,7 @@ describe('group membership', () => {
     ['Essential oils', 'Olea Europaea (Olive) Fruit Oil, Rosa Canina Fruit Oil'],
     ['Chemical UV filters', 'Zinc Oxide, Titanium Dioxide'],
     ['Exfoliating acids', 'Citric Acid, Hyaluronic Acid, BHA'],
+    ['AHA', 'Salicylic Acid, Gluconolactone'],
   ])('%s excludes %s', (ruleName, ingredientsText) => {
     expect(listExactMatches(ruleName, ingredientsText)).toEqual([]);
   });
@@ -89,6 +90,15 @@ describe('patch-test and collective names', () => {
     ['Hydroperoxides of limonene', ['Limonene']],
     ['Fragrance mix 1', ['Geraniol']],
     ['Lyral', ['Hydroxyisohexyl 3-Cyclohexene Carboxaldehyde']],
+    ['AHA', ['Glycolic Acid', 'Lactic Acid']],
+    ['AHAs', ['Mandelic Acid']],
+    ['BHA (Salicylic Acid)', ['サリチル酸']],
+    ['Parabens/Phenoxyethanol', ['Methylparaben', 'Phenoxyethanol']],
+    ['Fragrance', ['天然香料', '合成香料', '인공향료', 'Fragrance Oil']],
+    [
+      'Silicones',
+      ['PEG/PPG-15/15 Dimethicone', 'Amodimethicone/Morpholinomethyl Silsesquioxane Copolymer'],
+    ],
     ['Colophony', ['Colophonium']],
     ['Parabens', ['パラベン']],
     ['パラベン', ['メチルパラベン']],

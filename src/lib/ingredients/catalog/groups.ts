@@ -119,6 +119,13 @@ export const CATALOG_GROUPS: CatalogGroup[] = [
     ko: ['필링 성분'],
   },
   {
+    id: 'alphaHydroxyAcids',
+    name: 'Alpha hydroxy acids',
+    names: ['AHA', 'AHAs', 'Alpha hydroxy acid', 'Fruit acids'],
+    ja: ['α-ヒドロキシ酸', 'アルファヒドロキシ酸', 'フルーツ酸'],
+    ko: ['알파하이드록시산', '알파하이드록시애씨드'],
+  },
+  {
     id: 'ceramides',
     name: 'Ceramides',
     names: ['Ceramide'],

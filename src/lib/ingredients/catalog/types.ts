@@ -38,6 +38,7 @@ export type GroupId =
   | 'chemicalUvFilters'
   | 'retinoids'
   | 'exfoliatingAcids'
+  | 'alphaHydroxyAcids'
   | 'ceramides';
 
 /** The first element of `names`, `ja` and `ko` is the most familiar name, which screens show. */

@@ -37,6 +37,9 @@ describe('unitemisedFragrance', () => {
     ['a misspelled Parfum', 'Aqua, Parfun'],
     ['a named fragrance', 'Aqua, Amber Musk Fragrance'],
     ['Parfum beside an allergen that is a preservative', 'Benzyl Alcohol, Parfum'],
+    ['Parfum beside an allergen outside the original 26', 'Water, Fragrance, Menthol'],
+    ['a flavour', 'Petrolatum, Aroma'],
+    ['Parfum before a caption', 'Aqua, Parfum Made in France'],
     ['香料, even beside an allergen', '水、リモネン、香料'],
   ])('lists the watched allergens for %s', (_, text) => {
     expect(listUnclearNames(text, 'Linalool', 'Fragrance mix II', 'Parabens')).toEqual([
@@ -47,10 +50,23 @@ describe('unitemisedFragrance', () => {
 
   it.each([
     ['the label names its allergens', 'Parfum, Limonene'],
+    ['the label names its allergens in a bracket', 'Parfum (Limonene, Citral)'],
     ['the label has no fragrance', 'Aqua'],
     ['the watched allergen is found', '香料、リナロール'],
   ])('is null when %s', (_, text) => {
     expect(listUnclearNames(text, 'Linalool')).toBeUndefined();
+  });
+
+  it('lists only allergens outside the original 26 when the label names one of those', () => {
+    expect(
+      listUnclearNames(
+        'Parfum, Limonene',
+        'Linalool',
+        'Fragrance mix I',
+        'Linalyl Acetate',
+        'Balsam of Peru',
+      ),
+    ).toEqual(['Linalyl Acetate', 'Balsam of Peru']);
   });
 
   it('is null for an allergen on the good list', () => {

@@ -62,8 +62,12 @@ function listEmbeddedKeys(text: string): string[] {
   return listUndelimitedKeys(text).concat(listCjkWordKeys(text), fragranceKeys);
 }
 
-const listUnknownNameKeys = memoiseByObject(({ unknownNames, partialKeys }: ParsedName) =>
-  unknownNames.flatMap(listEmbeddedKeys).concat(partialKeys).map(resolveKey),
+const listUnknownNameKeys = memoiseByObject(
+  ({ unknownNames, partialKeys, leadingName }: ParsedName) =>
+    unknownNames
+      .flatMap(listEmbeddedKeys)
+      .concat(partialKeys, leadingName?.keys ?? EMPTY_LIST)
+      .map(resolveKey),
 );
 
 /** A label that prints a group name, such as `パラベン`, may contain any member. */

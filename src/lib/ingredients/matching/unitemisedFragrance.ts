@@ -1,6 +1,7 @@
 import { createLazyValue, memoiseByObject } from '@/lib/memoise';
+import { FRAGRANCE_ALLERGENS } from '../catalog/data/fragranceAllergens';
 import type { CatalogIngredient, GroupId } from '../catalog/types';
-import { findCatalogRecord, FRAGRANCE_CATALOG_ID, getCatalogIngredient } from '../catalogIndex';
+import { findCatalogRecord, FRAGRANCE_CATALOG_ID, listCoveredRecords } from '../catalogIndex';
 import { listRuleKeys } from '../ruleNames';
 import { toLookupKey } from '../text/lookupKey';
 import type { IngredientEntry, MatchableRule, ParsedName, RuleMatch } from '../types';
@@ -9,7 +10,7 @@ import { listPossibleKeys } from './possibleKeys';
 import type { RuleIndex } from './ruleIndex';
 
 export interface UnitemisedFragrance {
-  /** The entry that stands for the whole fragrance, such as `Parfum` or `香料`. */
+  /** The entry that stands for the whole fragrance, such as `Parfum`, `Aroma` or `香料`. */
   entry: IngredientEntry;
   /** The watch rules for fragrance allergens that the label neither confirms nor excludes. */
   rules: MatchableRule[];
@@ -17,7 +18,8 @@ export interface UnitemisedFragrance {
 
 const ALLERGEN_GROUP_IDS: GroupId[] = ['fragranceMix1', 'fragranceMix2', 'euFragranceAllergens'];
 /** Japanese labels need not name allergens, so naming one says nothing about the others. */
-const JAPANESE_FRAGRANCE = '香料';
+const JAPANESE_FRAGRANCE = /香[料味]/;
+const FLAVOR_KEY = toLookupKey('Flavor');
 const FRAGRANCE_KEY = toLookupKey(FRAGRANCE_CATALOG_ID);
 const getFragranceSpellings = createLazyValue(() =>
   buildFuzzyIndex(findCatalogRecord(FRAGRANCE_KEY)?.keys ?? []),
@@ -33,15 +35,27 @@ function isAllergenKey(key: string): boolean {
   return item !== undefined && isAllergen(item.ingredient);
 }
 
-/** An essential oil or a preservative is listed in its own right and itemises no fragrance. */
-function isItemisedAllergen({ catalogId }: IngredientEntry): boolean {
-  const ingredient = getCatalogIngredient(catalogId);
-  return (
-    ingredient?.role === 'fragrance' &&
-    isAllergen(ingredient) &&
-    !ingredient.groups?.includes('essentialOils')
-  );
+/** The original 26 EU allergens, which every label that itemises its fragrance has to name. */
+const getOriginalAllergensByKey = createLazyValue(
+  () => new Map(FRAGRANCE_ALLERGENS.map((allergen) => [toLookupKey(allergen.inci), allergen])),
+);
+
+/** Menthol, an essential oil or a preservative is listed in its own right and itemises nothing. */
+function isItemisedAllergen({ name }: IngredientEntry): boolean {
+  return name.keys.some((key) => getOriginalAllergensByKey().get(key)?.role === 'fragrance');
 }
+
+/** True when `rule` covers an allergen outside the original 26, such as Linalyl Acetate. */
+const coversAddedAllergen = memoiseByObject((rule: MatchableRule) =>
+  listRuleKeys(rule)
+    .flatMap(listCoveredRecords)
+    .some(
+      ({ item, keys }) =>
+        item.type === 'ingredient' &&
+        isAllergen(item.ingredient) &&
+        !getOriginalAllergensByKey().has(keys[0]),
+    ),
+);
 
 const mayBeFragrance = memoiseByObject(
   (name: ParsedName) =>
@@ -51,7 +65,9 @@ const mayBeFragrance = memoiseByObject(
 
 function isFragranceEntry({ name }: IngredientEntry): boolean {
   return (
-    name.keys.includes(FRAGRANCE_KEY) || (name.unknownNames.length > 0 && mayBeFragrance(name))
+    name.keys.includes(FRAGRANCE_KEY) ||
+    name.keys.includes(FLAVOR_KEY) ||
+    (name.unknownNames.length > 0 && mayBeFragrance(name))
   );
 }
 
@@ -71,6 +87,7 @@ export function findUnitemisedFragrance(
   const entry = rules.length > 0 && entries.find(isFragranceEntry);
   if (!entry) return null;
   const isItemised =
-    !entry.displayName.includes(JAPANESE_FRAGRANCE) && entries.some(isItemisedAllergen);
-  return isItemised ? null : { entry, rules };
+    !JAPANESE_FRAGRANCE.test(entry.displayName) && entries.some(isItemisedAllergen);
+  const unclearRules = isItemised ? rules.filter(coversAddedAllergen) : rules;
+  return unclearRules.length > 0 ? { entry, rules: unclearRules } : null;
 }

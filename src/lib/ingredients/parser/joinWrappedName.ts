@@ -1,9 +1,5 @@
 import type { ParsedName } from '../types';
-import { isKnownName, MAX_NAME_LENGTH, parseName } from './parseName';
-
-function isCompleteName(name: ParsedName): boolean {
-  return name.unknownNames.length === 0 && isKnownName(name);
-}
+import { isCompleteName, MAX_NAME_LENGTH, parseName } from './parseName';
 
 /**
  * Returns the catalog name that a line break divided (`Citric` and `Acid`), if any. Two complete

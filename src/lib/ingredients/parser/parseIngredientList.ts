@@ -1,11 +1,10 @@
-import { resolveKey } from '../catalogIndex';
 import { normaliseLabelText } from '../text/normaliseLabelText';
-import type { IngredientEntry, ParsedName } from '../types';
+import type { IngredientEntry } from '../types';
 import { splitUndelimitedText } from './ambiguousDelimiters';
-import { joinWrappedName } from './joinWrappedName';
+import { readTrailingName } from './leadingName';
 import { addLiteralKeys } from './literalKeys';
-import { parseSegment } from './parseSegment';
-import { splitAtCommas } from './splitAtCommas';
+import { isKnownName } from './parseName';
+import { createEntry, readLines } from './readLines';
 
 /** `Methylisothia-⏎zolinone`: the hyphen belongs to the line break. */
 const HYPHENATED_WORD = /[-\u00ad\u2010\u2011](?<=[a-z].)[ \r]{0,3}\n {0,8}(?=[a-z])/g;
@@ -15,13 +14,10 @@ const LINE_BREAK_AFTER_HYPHEN = /[-\u00ad\u2010\u2011](?<=[^\s/+-].)[ \r]{0,3}\n
 const LINE_BREAK_IN_LOCANTS = /,(?<=\b\d,)[ \r]{0,3}\n(?=\d-)/g;
 /** `Linalool*. *From essential oils`: a mark that starts a phrase and follows no comma. */
 const FOOTNOTE = /[*†‡※](?<=(?:[^,\s]\s{1,4}|[.。]).)[*†‡※]{0,3}[^,.:\n*†‡※]{2,120}(?![^.\n*†‡※])/g;
+/** `エタノール※1`, but not the digits of `, *1,2-Hexanediol`, `*4-Terpineol` or `Retinol*0.3%`. */
+const NUMBERED_MARK =
+  /([*†‡※])\d{1,2}(?![\d-]|(?:[.,]\d{1,4})? ?(?:%|pp[mb])|(?<=(?:^|[\s,]).\d),\d-)/g;
 const FOOTNOTE_MARKS = ['*', '†', '‡', '※'];
-
-interface EntryList {
-  entries: IngredientEntry[];
-  /** The display names of the two parts of each name that was joined across a line break. */
-  wrappedParts: Set<string>;
-}
 
 function joinBrokenWords(text: string): string {
   if (!text.includes('\n')) return text;
@@ -33,47 +29,9 @@ function joinBrokenWords(text: string): string {
 
 /** Rewrites each footnote as a title. In a text without commas a leading mark is a bullet. */
 function markFootnotes(text: string): string {
-  const canHaveFootnote = text.includes(',') && FOOTNOTE_MARKS.some((mark) => text.includes(mark));
-  return canHaveFootnote ? text.replace(FOOTNOTE, ';$&:') : text;
-}
-
-function createEntry(name: ParsedName, literalKeys: string[] = []): IngredientEntry {
-  const { displayName, catalogId } = name;
-  return { index: 0, displayName, catalogId, name, literalKeys, wrappedKeys: [] };
-}
-
-/** Appends the first name of a line whose previous line ended without a delimiter. */
-function appendAfterLineBreak({ entries, wrappedParts }: EntryList, name: ParsedName): void {
-  const previous = entries[entries.length - 1];
-  const joinedName = joinWrappedName(previous.name, name);
-  if (joinedName) {
-    wrappedParts.add(previous.displayName).add(name.displayName);
-    entries[entries.length - 1] = createEntry(joinedName, previous.literalKeys);
-  } else {
-    previous.wrappedKeys.push(resolveKey(previous.name.printedKey + name.printedKey));
-    entries.push(createEntry(name));
-  }
-}
-
-function readLines(text: string): EntryList {
-  const entries: IngredientEntry[] = [];
-  const entryList = { entries, wrappedParts: new Set<string>() };
-  const leadingNoteKeys: string[] = [];
-  let isAfterName = false;
-  for (const line of text.split('\n')) {
-    splitAtCommas(line).forEach((segment, segmentIndex) => {
-      const { names, noteKeys } = parseSegment(segment.trim());
-      for (let nameIndex = 0; nameIndex < names.length; nameIndex += 1) {
-        const startsLine = segmentIndex === 0 && nameIndex === 0;
-        if (startsLine && isAfterName) appendAfterLineBreak(entryList, names[nameIndex]);
-        else entries.push(createEntry(names[nameIndex]));
-      }
-      if (noteKeys.length > 0) (entries.at(-1)?.literalKeys ?? leadingNoteKeys).push(...noteKeys);
-      isAfterName = names.length > 0;
-    });
-  }
-  entries[0]?.literalKeys.push(...leadingNoteKeys);
-  return entryList;
+  if (!FOOTNOTE_MARKS.some((mark) => text.includes(mark))) return text;
+  const unnumberedText = text.replace(NUMBERED_MARK, '$1');
+  return text.includes(',') ? unnumberedText.replace(FOOTNOTE, ';$&:') : unnumberedText;
 }
 
 function splitSoleEntry(entries: IngredientEntry[]): IngredientEntry[] {
@@ -82,6 +40,17 @@ function splitSoleEntry(entries: IngredientEntry[]): IngredientEntry[] {
   return splitUndelimitedText(name).map((part, index) =>
     createEntry(part, index === 0 ? [name.printedKey, ...literalKeys] : []),
   );
+}
+
+/** The list ends somewhere after its last catalog name, where a caption may follow an ingredient. */
+function readTrailingEntries(entries: readonly IngredientEntry[]): void {
+  for (
+    let index = entries.length - 1;
+    index >= 0 && !isKnownName(entries[index].name);
+    index -= 1
+  ) {
+    entries[index].name = readTrailingName(entries[index].name);
+  }
 }
 
 /** Keeps the first of each name and assigns `index`. */
@@ -106,6 +75,7 @@ export function parseIngredientList(text: string): IngredientEntry[] {
     markFootnotes(joinBrokenWords(normaliseLabelText(text))),
   );
   const distinctEntries = mergeDuplicates(splitSoleEntry(entries));
+  readTrailingEntries(distinctEntries);
   addLiteralKeys(joinBrokenWords(text), distinctEntries, wrappedParts);
   return distinctEntries;
 }

@@ -4,6 +4,7 @@ import { EMPTY_LIST, removeDuplicates } from '../collections';
 import { hasNameCharacter, toLookupKey } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { listAnnotations, removeAnnotations } from './brackets';
+import { selectIdentityKeys } from './identityKeys';
 import { splitAtCommas } from './splitAtCommas';
 import { getLastWord, splitSynonyms } from './synonyms';
 
@@ -16,13 +17,17 @@ export const CONCENTRATION_SOURCE =
 const CONCENTRATION = new RegExp(CONCENTRATION_SOURCE, 'gi');
 /** `Titanium Dioxide CI 77891`, `C.I. 15850:1` */
 const COLOUR_INDEX = /\bc\.? ?[il1]\.? ?(\d{5})(?::\d)?(?!\d)/gi;
-/** `Organic Shea Butter`, `Petrolatum USP` */
-const QUALIFIER = /^(?:(?:certified|organic|natural|pure|purified|contains) )+| (?:usp|nf|bio)$/gi;
+/** `Organic Shea Butter`, `Also contains Lanolin`, `2 Urea`, `Petrolatum USP`, `香料など` */
+const QUALIFIER =
+  /^(?:(?:certified|organic|natural|pure|purified|(?:extra )?virgin|(?:un)?refined|(?:also )?contains|[1-9]\d?) )+|(?: (?:usp|nf|bio|anhydrous)|など|ほか|[等他등])$/gi;
+/** The word that `Tea Tree Essential Oil` and `ラベンダー精油` add to the name of the oil. */
+const ESSENTIAL = / essential(?= oil$)|精(?<=..)(?=油$)|에센셜(?<=.{4})(?= ?오일$)/i;
+const ESSENTIAL_OILS_KEY = toLookupKey('Essential oils');
 /**
  * Catalog abbreviations that have another meaning alone in a bracket: `Camellia Oleifera (Tea)`,
  * and beta hydroxy acid in `Willow Bark Extract (BHA)`.
  */
-const AMBIGUOUS_ABBREVIATION = /^ ?(?:tea|bha) ?$/i;
+export const AMBIGUOUS_ABBREVIATION = /^ ?(?:tea|bha) ?$/i;
 const COMPOSITE_NAME_SIGN = /[([\\/]|\d{5}/;
 
 function parseSimpleName(displayName: string, text: string, printedKey: string): ParsedName {
@@ -50,6 +55,8 @@ function collectBracketKeys(name: string, keys: string[], partialKeys: string[])
       const plainSynonym = removeAnnotations(synonym);
       if (!hasNameCharacter(plainSynonym)) continue;
       keys.push(toLookupKey(plainSynonym + suffix));
+      if (ESSENTIAL.test(` ${suffix}`))
+        keys.push(toLookupKey(`${plainSynonym} ${suffix}`.replace(ESSENTIAL, '')));
       if (suffix) partialKeys.push(toLookupKey(plainSynonym));
       if (suffix.includes(' ')) partialKeys.push(toLookupKey(plainSynonym + getLastWord(suffix)));
       collectBracketKeys(synonym, keys, partialKeys);
@@ -57,35 +64,48 @@ function collectBracketKeys(name: string, keys: string[], partialKeys: string[])
   });
 }
 
+function listColourIndexKeys(text: string): string[] {
+  return Array.from(text.matchAll(COLOUR_INDEX), ([, number]) => toLookupKey(number));
+}
+
 function parseCompositeName(displayName: string, text: string, printedKey: string): ParsedName {
+  const isCatalogName = isCatalogKey(printedKey);
   const printedKeys = [printedKey];
-  const mainKeys: string[] = [];
+  const outerKeys: string[] = [];
   const partialKeys: string[] = [];
   const unknownNames: string[] = [];
   splitSynonyms(text).forEach((synonym) => {
     const name = synonym.replace(COLOUR_INDEX, '');
     const plainName = removeAnnotations(name);
-    const mainName = plainName.replace(QUALIFIER, '');
+    const unqualifiedName = plainName.replace(QUALIFIER, '');
+    const mainName = unqualifiedName.replace(ESSENTIAL, '');
     if (hasNameCharacter(mainName)) {
       const mainKey = toLookupKey(mainName);
-      mainKeys.push(mainKey);
+      outerKeys.push(mainKey);
       printedKeys.push(mainKey);
       if (plainName !== mainName) printedKeys.push(toLookupKey(plainName));
-      if (!isCatalogKey(mainKey) && !isCatalogKey(printedKey)) unknownNames.push(mainName);
+      if (unqualifiedName !== mainName) partialKeys.push(ESSENTIAL_OILS_KEY);
+      if (!isCatalogKey(mainKey) && !isCatalogName) unknownNames.push(mainName);
     }
     if (name !== synonym) {
-      for (const [, number] of synonym.matchAll(COLOUR_INDEX))
-        printedKeys.push(toLookupKey(number));
+      printedKeys.push(...listColourIndexKeys(synonym));
+      outerKeys.push(...listColourIndexKeys(removeAnnotations(synonym)));
     }
     collectBracketKeys(name, printedKeys, partialKeys);
   });
   const catalogKeys = removeDuplicates(printedKeys.filter(isCatalogKey).map(resolveKey));
+  const identityKeys = removeDuplicates(
+    selectIdentityKeys(
+      isCatalogName || outerKeys.length === 0 ? [printedKey] : outerKeys,
+      catalogKeys,
+    ),
+  );
   return {
     displayName,
-    catalogId: catalogKeys.map(getCatalogId).find(Boolean),
+    catalogId: getCatalogId(identityKeys[0]),
     printedKey,
     keys: removeDuplicates(catalogKeys.concat(printedKeys)),
-    identityKeys: [catalogKeys, mainKeys].find((keys) => keys.length > 0) ?? [printedKey],
+    identityKeys,
     unknownNames,
     partialKeys,
   };
@@ -95,7 +115,8 @@ function parseCompositeName(displayName: string, text: string, printedKey: strin
 export const parseName = memoiseByText((displayName): ParsedName => {
   const text = displayName.replace(CONCENTRATION, '').trim() || displayName;
   const printedKey = toLookupKey(text);
-  const isComposite = COMPOSITE_NAME_SIGN.test(text) || text.search(QUALIFIER) !== -1;
+  const isComposite =
+    COMPOSITE_NAME_SIGN.test(text) || text.search(QUALIFIER) !== -1 || ESSENTIAL.test(text);
   return isComposite && text.length <= MAX_NAME_LENGTH
     ? parseCompositeName(displayName, text, printedKey)
     : parseSimpleName(displayName, text, printedKey);
@@ -110,4 +131,9 @@ export function parseCatalogName(displayName: string): ParsedName | undefined {
 /** True when any of the names is a catalog ingredient or group. */
 export function isKnownName(name: ParsedName): boolean {
   return isCatalogKey(name.identityKeys[0]);
+}
+
+/** True when the catalog knows every name outside the brackets. */
+export function isCompleteName(name: ParsedName): boolean {
+  return name.unknownNames.length === 0 && isKnownName(name);
 }

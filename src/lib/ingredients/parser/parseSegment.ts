@@ -3,10 +3,12 @@ import { EMPTY_LIST } from '../collections';
 import { hasNameCharacter } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { splitAtAmbiguousDelimiters } from './ambiguousDelimiters';
+import { readTitle } from './leadingName';
 import { isKnownName, parseCatalogName, parseName } from './parseName';
 import { splitSegment, WORD } from './splitSegment';
 
 interface ParsedSegment {
+  /** The ingredients, and each title that has a `leadingName`. */
   names: readonly ParsedName[];
   /** The keys of titles, footnotes and codes, which are not listed but can still match. */
   noteKeys: readonly string[];
@@ -21,11 +23,15 @@ export const parseSegment = memoiseByText((segment): ParsedSegment => {
   if (catalogName) return { names: [catalogName], noteKeys: EMPTY_LIST };
   const names: ParsedName[] = [];
   const noteKeys: string[] = [];
-  for (const { text, isNote } of splitSegment(segment)) {
+  for (const { text, kind } of splitSegment(segment)) {
     for (const name of splitAtAmbiguousDelimiters(parseName(text))) {
-      const isListed = isKnownName(name) || (!isNote && hasNameCharacter(name.printedKey));
-      if (isListed) names.push(name);
-      else noteKeys.push(...name.keys);
+      if (isKnownName(name) || (kind === 'name' && hasNameCharacter(name.printedKey))) {
+        names.push(name);
+        continue;
+      }
+      noteKeys.push(...name.keys);
+      const title = kind === 'title' ? readTitle(name) : undefined;
+      if (title?.leadingName) names.push(title);
     }
   }
   return { names, noteKeys };

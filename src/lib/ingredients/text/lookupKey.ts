@@ -16,9 +16,17 @@ const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 /** `Cl 77891` and `C1 77891` from OCR, and the bare numbers of `CI 77491, 77492`. */
 const COLOUR_INDEX_VARIANT = /^(?:c[l1])?(\d{5})$/;
+/** Kanji that OCR returns for katakana, as in `工タノール`. Catalog names fold the same way. */
+const KANJI_HOMOGLYPHS = '工夕卜力口二';
+const KATAKANA_HOMOGLYPHS = 'エタトカロニ';
+const KANJI_HOMOGLYPH = new RegExp(`[${KANJI_HOMOGLYPHS}]`, 'g');
+/** The kanji for one in `エタノ一ル`, but not in `リン酸一水素ナトリウム`. */
+const MISREAD_LONG_VOWEL_MARK = /一(?<=[\u30a1-\u30fa].)/g;
 /** Most Japanese and Korean names are their own key. */
-const NON_KEY_CHARACTER = /[^\u30a1-\u30fa\u4e00-\u9fff\uac00-\ud7a3]/;
-const FOLDABLE_LETTER = /[\u00c0-\u036f\u3041-\u3096]/;
+const NON_KEY_CHARACTER = new RegExp(
+  `[^\\u30a1-\\u30fa\\u4e00-\\u9fff\\uac00-\\ud7a3]|[一${KANJI_HOMOGLYPHS}]`,
+);
+const FOLDABLE_LETTER = new RegExp(`[\\u00c0-\\u036f\\u3041-\\u3096一${KANJI_HOMOGLYPHS}]`);
 const MAX_COLOUR_INDEX_LENGTH = 7;
 
 function foldLetters(text: string): string {
@@ -28,7 +36,9 @@ function foldLetters(text: string): string {
     .replace(ACCENTED_LETTERS, (letters) => letters.normalize('NFD').replace(COMBINING_ACCENT, ''))
     .replace(HIRAGANA, (kana) =>
       String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),
-    );
+    )
+    .replace(KANJI_HOMOGLYPH, (kanji) => KATAKANA_HOMOGLYPHS[KANJI_HOMOGLYPHS.indexOf(kanji)])
+    .replace(MISREAD_LONG_VOWEL_MARK, 'ー');
 }
 
 function foldBritishSpelling(text: string): string {

@@ -11,6 +11,10 @@ const IGNORED_CHARACTER = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f\
 const SOFT_HYPHEN_AT_LINE_END = /\u00ad(?=[\r\n])/g;
 /** `Linalool¹`. NFKC would turn the mark into a digit of the name. */
 const SUPERSCRIPT_MARK = /[¹²³º\u2070\u2074-\u2079]/g;
+/** `①水②香料`. NFKC would turn these list marks into digits too. */
+const CIRCLED_NUMBER = /[①-⑳]/g;
+/** `🌿 Niacinamide`, as surrogate pairs. */
+const EMOJI = /[\ud83c-\ud83e][\udc00-\udfff]/g;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const DASH = /[\u2010-\u2015\u2212]/g;
 const IDEOGRAPHIC_COMMA = /、/g;
@@ -26,6 +30,8 @@ export function normaliseLabelText(text: string): string {
     .replace(SOFT_HYPHEN_AT_LINE_END, '-')
     .replace(IGNORED_CHARACTER, '')
     .replace(SUPERSCRIPT_MARK, '*')
+    .replace(CIRCLED_NUMBER, '•')
+    .replace(EMOJI, ' ')
     .normalize('NFKC')
     .replace(LINE_BREAK, '\n')
     .replace(DASH, '-')

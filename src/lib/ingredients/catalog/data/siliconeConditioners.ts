@@ -13,6 +13,11 @@ export const SILICONE_CONDITIONERS: CatalogIngredient[] = [
     groups: ['silicones'],
   },
   {
+    inci: 'Amodimethicone/Morpholinomethyl Silsesquioxane Copolymer',
+    role: 'hairConditioner',
+    groups: ['silicones'],
+  },
+  {
     inci: 'Aminopropyl Dimethicone',
     role: 'hairConditioner',
     ja: ['アミノプロピルジメチコン'],

@@ -51,6 +51,7 @@ export const SILICONE_EMULSIFIERS: CatalogIngredient[] = [
     groups: ['silicones'],
   },
   { inci: 'PEG/PPG-14/4 Dimethicone', role: 'emulsifier', groups: ['silicones'] },
+  { inci: 'PEG/PPG-15/15 Dimethicone', role: 'emulsifier', groups: ['silicones'] },
   { inci: 'PEG/PPG-17/18 Dimethicone', role: 'emulsifier', groups: ['silicones'] },
   {
     inci: 'PEG/PPG-18/18 Dimethicone',
