@@ -4,7 +4,6 @@ import { listPossibleKeys } from './matching/possibleKeys';
 import { getProductEntries, type LabelledProduct } from './productLabels';
 import { foldText, toLookupKey } from './text/lookupKey';
 import { isAscii } from './text/normaliseName';
-import type { IngredientEntry } from './types';
 
 const COMMA = /[,、，]/;
 const LINE_BREAKS = /\n/g;
@@ -20,6 +19,18 @@ const getSearchText = memoiseByObject(({ ingredientsRaw }: LabelledProduct) => {
   return `,${foldText(text)},`;
 });
 
+/** The exact and possible keys of every entry as `,key,key,`, so that one search tests them all. */
+const getKeyText = memoiseByObject((product: LabelledProduct) => {
+  const keys: string[] = [];
+  getProductEntries(product).forEach(({ name, literalKeys, wrappedKeys }) => {
+    keys.push(name.keys.join());
+    if (literalKeys.length + wrappedKeys.length > 0)
+      keys.push(literalKeys.join(), wrappedKeys.join());
+    if (name.unknownNames.length > 0) keys.push(listPossibleKeys(name).join());
+  });
+  return `,${keys.join()},`;
+});
+
 const getProductFilter = memoiseByText((query): ((product: LabelledProduct) => boolean) => {
   const foldedQuery = foldText(query);
   if (foldedQuery === '' || foldedQuery === ',') return () => false;
@@ -28,14 +39,7 @@ const getProductFilter = memoiseByText((query): ((product: LabelledProduct) => b
   const records = listCoveredRecords(queryKey);
   const spellings = records.flatMap(({ keys }) => keys);
   const asciiSpellings = spellings.filter(isAscii);
-  const canonicalKeys = new Set(records.map(({ keys }) => keys[0]));
-  const isMatchingKey = (key: string): boolean =>
-    canonicalKeys.has(key) || key.startsWith(queryKey);
-  const isMatchingEntry = ({ name, literalKeys, wrappedKeys }: IngredientEntry): boolean =>
-    name.keys.some(isMatchingKey) ||
-    literalKeys.some(isMatchingKey) ||
-    wrappedKeys.some(isMatchingKey) ||
-    (name.unknownNames.length > 0 && listPossibleKeys(name).some(isMatchingKey));
+  const keyPatterns = [`,${queryKey}`, ...records.map(({ keys }) => `,${keys[0]},`)];
   return (product) => {
     const searchText = getSearchText(product);
     const containsQuery = searchText.includes(foldedQuery);
@@ -47,7 +51,7 @@ const getProductFilter = memoiseByText((query): ((product: LabelledProduct) => b
     // Parsing is the slow step, so it only decides whether a spelling is part of a longer name.
     return (
       printedSpellings.some((spelling) => searchText.includes(`,${spelling},`)) ||
-      getProductEntries(product).some(isMatchingEntry)
+      keyPatterns.some((keyPattern) => getKeyText(product).includes(keyPattern))
     );
   };
 }, MAX_CACHED_QUERY_COUNT);

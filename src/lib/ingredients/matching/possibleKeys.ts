@@ -18,7 +18,7 @@ const WORD_BOUNDARY = /[ ()[\]*]+/g;
 const CJK_WORD_BOUNDARY = /[ ・]+/;
 /** `Amber Musk Fragrance`, but not `No added fragrance`. */
 const NAMED_FRAGRANCE =
-  /^(?!.*\b(?:no|non|not|free|without|sans|zero)\b)(?:\S+ ){1,4}(?:fragrance|parfum)$/i;
+  /^(?=(?:\S+ ){1,4}(?:fragrance|parfum)$)(?!.*\b(?:no|non|not|free|without|sans|zero)\b)/i;
 
 /** Japanese and Korean have no spaces between words, so each character is a token. */
 function listTokens(text: string): string[] {

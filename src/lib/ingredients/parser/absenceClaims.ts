@@ -9,7 +9,7 @@ export const PREFIXED_ABSENCE_CLAIM =
  * `Limonene and Linalool Paraben Free` does not cover the names before it.
  */
 export const SUFFIXED_ABSENCE_CLAIM =
-  /^[ (*]{0,3}(?:[a-z-]{1,30}(?: (?!and )[a-z-]{1,30})?(?: and | ?[&/+] ?)){1,5}[a-z]{1,30}(?: oils?)?[ -]{1,3}free(?: formula)?[ .!)*]{0,3}$/gim;
+  /^(?=.{1,200}free)[ (*]{0,3}(?:[a-z-]{1,30}(?: (?!and )[a-z-]{1,30})?(?: and | ?[&/+] ?)){1,5}[a-z]{1,30}(?: oils?)?[ -]{1,3}free(?: formula)?[ .!)*]{0,3}$/gim;
 
 /** `コンフリー` and `컴프리` are comfrey, and `フリージア` is freesia. */
 const CJK_FREE =

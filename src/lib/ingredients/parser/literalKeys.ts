@@ -23,9 +23,11 @@ export function addLiteralKeys(
   const entryByName = new Map<string, IngredientEntry>();
   entries.forEach((entry) => entryByName.set(entry.displayName, entry));
   let nearestEntry = entries[0];
-  text.split(PLAIN_DELIMITER).forEach((untrimmedPiece) => {
+  text.split(PLAIN_DELIMITER).forEach((untrimmedPiece, pieceIndex) => {
     const piece = untrimmedPiece.trim();
-    nearestEntry = entryByName.get(piece) ?? nearestEntry;
+    // In a plain list each piece is the entry at the same index, which saves hashing the piece.
+    const isSameIndex = piece === entries[pieceIndex]?.displayName;
+    nearestEntry = isSameIndex ? entries[pieceIndex] : (entryByName.get(piece) ?? nearestEntry);
     if (piece === nearestEntry.displayName || piece === '' || wrappedParts.has(piece)) return;
     const normalisedPiece = normaliseLabelText(piece);
     nearestEntry =

@@ -55,7 +55,7 @@ function collectBracketKeys(name: string, keys: string[], partialKeys: string[])
       const plainSynonym = removeAnnotations(synonym);
       if (!hasNameCharacter(plainSynonym)) continue;
       keys.push(toLookupKey(plainSynonym + suffix));
-      if (ESSENTIAL.test(` ${suffix}`))
+      if (suffix.includes(' ') && ESSENTIAL.test(` ${suffix}`))
         keys.push(toLookupKey(`${plainSynonym} ${suffix}`.replace(ESSENTIAL, '')));
       if (suffix) partialKeys.push(toLookupKey(plainSynonym));
       if (suffix.includes(' ')) partialKeys.push(toLookupKey(plainSynonym + getLastWord(suffix)));
@@ -80,7 +80,7 @@ function parseCompositeName(displayName: string, text: string, printedKey: strin
     const unqualifiedName = plainName.replace(QUALIFIER, '');
     const mainName = unqualifiedName.replace(ESSENTIAL, '');
     if (hasNameCharacter(mainName)) {
-      const mainKey = toLookupKey(mainName);
+      const mainKey = mainName === text ? printedKey : toLookupKey(mainName);
       outerKeys.push(mainKey);
       printedKeys.push(mainKey);
       if (plainName !== mainName) printedKeys.push(toLookupKey(plainName));

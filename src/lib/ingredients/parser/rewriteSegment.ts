@@ -5,7 +5,7 @@ import { CONCENTRATION_SOURCE } from './parseName';
 interface Rewrite {
   pattern: RegExp;
   replacement: string;
-  /** Leaves `pattern` out of `hasKeyword`, for speed. Set it only if no plain words can match. */
+  /** Leaves `pattern` out of `KEYWORD`, for speed. Set it only if no plain words can match. */
   needsPunctuation?: true;
 }
 
@@ -65,15 +65,13 @@ const REWRITES: Rewrite[] = [
   { pattern: TITLE_COLON, replacement: ':\n', needsPunctuation: true },
 ];
 
-const KEYWORD_PATTERNS = REWRITES.filter(({ needsPunctuation }) => !needsPunctuation).map(
-  // Without the `m` flag an anchored pattern is tried at the first character only.
-  ({ pattern }) => new RegExp(pattern.source, pattern.ignoreCase ? 'i' : ''),
+/** Matches a single line without punctuation if `rewriteSegment` would change it. */
+export const KEYWORD = new RegExp(
+  REWRITES.filter(({ needsPunctuation }) => !needsPunctuation)
+    .map(({ pattern }) => pattern.source)
+    .join('|'),
+  'i',
 );
-
-/** True when `rewriteSegment` would change `words`, a single line without punctuation. */
-export function hasKeyword(words: string): boolean {
-  return KEYWORD_PATTERNS.some((pattern) => pattern.test(words));
-}
 
 /**
  * Applies `REWRITES` in order. In the result each line is one fragment. A title ends with a colon,

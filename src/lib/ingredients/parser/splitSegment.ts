@@ -1,6 +1,6 @@
 import { CJK_RANGES } from '../text/normaliseLabelText';
 import { splitAtUnpairedBrackets } from './brackets';
-import { hasKeyword, rewriteSegment } from './rewriteSegment';
+import { KEYWORD, rewriteSegment } from './rewriteSegment';
 import { splitAtCommas } from './splitAtCommas';
 
 interface Fragment {
@@ -41,7 +41,7 @@ function getLineKind(line: string, previousLine = ''): Fragment['kind'] {
 
 /** Splits the text between two commas at every other delimiter, and removes headings and claims. */
 export function splitSegment(segment: string): Fragment[] {
-  if (UNPUNCTUATED_NAME.test(segment) && !hasKeyword(segment))
+  if (UNPUNCTUATED_NAME.test(segment) && !KEYWORD.test(segment))
     return [{ text: segment, kind: 'name' }];
   return rewriteSegment(segment)
     .split('\n')

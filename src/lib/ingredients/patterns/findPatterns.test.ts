@@ -33,6 +33,17 @@ describe('findPatterns', () => {
     ]);
   });
 
+  it('does not count different ingredients as the name in their brackets', () => {
+    const report = findTextPatterns(
+      [
+        ...repeatText('Ascorbyl Glucoside (Vitamin C)', 2),
+        ...repeatText('Ascorbyl Palmitate (Vitamin C)', 2),
+      ],
+      repeatText('Urea', 8),
+    );
+    expect(report.patterns).toEqual([]);
+  });
+
   it('calculates the one-sided Fisher exact p-value', () => {
     const report = findTextPatterns(
       [...repeatText('Mica', 4), 'Urea'],

@@ -56,7 +56,7 @@ function indexUses(products: readonly PatternProduct[]): Map<string, IngredientU
   return useByKey;
 }
 
-/** An entry such as `Parfum (Limonene)` holds two ingredients, so each takes its catalog name. */
+/** An entry such as `Parfum/Aroma` holds two ingredients, so each takes its catalog name. */
 function describeIngredient(
   key: string,
   { displayName, name }: IngredientEntry,

@@ -9,7 +9,6 @@ export const FLORAL_ESSENTIAL_OILS: CatalogIngredient[] = [
       'Lavandula Angustifolia Flower Oil',
       'Lavandula Officinalis Oil',
       'Lavandula Officinalis Flower Oil',
-      'Lavender Essential Oil',
       'Lavandula Oil/Extract',
     ],
     ja: ['ラベンダー油'],
