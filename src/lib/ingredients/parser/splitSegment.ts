@@ -14,8 +14,8 @@ interface Fragment {
 
 export const WORD = `[A-Za-z\\d${CJK_RANGES}]+`;
 const WORDS = `${WORD}(?:(?:[ /-]| / )${WORD})*`;
-/** Words with at most one inner bracket. Only a keyword can divide such a segment. */
-const UNPUNCTUATED_NAME = new RegExp(`^${WORDS}(?: ?\\(${WORDS}\\)(?: ?${WORDS})?)?$`);
+/** Words with at most one inner bracket and final marks. Only a keyword can divide such a segment. */
+const UNPUNCTUATED_NAME = new RegExp(`^${WORDS}(?: ?\\(${WORDS}\\)(?: ?${WORDS})?)?[.*]{0,3}$`);
 
 const EDGE_CHARACTERS = new Set(' .:!?*†‡※°^_"“”「」【】<>/\\-・');
 const ABBREVIATION_AT_END = /denat$/i;
@@ -41,8 +41,12 @@ function getLineKind(line: string, previousLine = ''): Fragment['kind'] {
 
 /** Splits the text between two commas at every other delimiter, and removes headings and claims. */
 export function splitSegment(segment: string): Fragment[] {
+  const createFragment = (text: string, kind: Fragment['kind']): Fragment => ({
+    text,
+    kind: text !== segment && CODE.test(text) ? 'note' : kind,
+  });
   if (UNPUNCTUATED_NAME.test(segment) && !KEYWORD.test(segment))
-    return [{ text: segment, kind: 'name' }];
+    return [createFragment(trimPunctuation(segment), 'name')];
   return rewriteSegment(segment)
     .split('\n')
     .flatMap((line, index, lines) =>
@@ -50,9 +54,6 @@ export function splitSegment(segment: string): Fragment[] {
         .flatMap(splitAtCommas)
         .map(trimPunctuation)
         .filter(Boolean)
-        .map((text) => ({
-          text,
-          kind: text !== segment && CODE.test(text) ? 'note' : getLineKind(line, lines[index - 1]),
-        })),
+        .map((text) => createFragment(text, getLineKind(line, lines[index - 1]))),
     );
 }
