@@ -31,7 +31,7 @@ export const ingredients = {
     position_ordinal_other: '{{count}}th of {{entryCount}}',
     fragranceTag: 'Fragrance not itemised',
     fragranceNotice:
-      'The fragrance is not itemised. The label says only “{{entry}}”, which could include {{rules}}.',
+      'The fragrance is not itemised in full, so “{{entry}}” could include {{rules}}.',
     matchKind: {
       watch: 'to watch',
       possible: 'possible match',

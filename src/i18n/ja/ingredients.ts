@@ -25,7 +25,7 @@ export const ingredients = {
     position_ordinal_other: '{{entryCount}}成分中{{count}}番目',
     fragranceTag: '香料の内訳なし',
     fragranceNotice:
-      '香料の内訳は表示されていません。「{{entry}}」に{{rules}}が含まれている可能性があります。',
+      '香料の内訳がすべては表示されていません。「{{entry}}」に{{rules}}が含まれている可能性があります。',
     matchKind: {
       watch: '注意したい成分',
       possible: '該当の可能性あり',
