@@ -1,8 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { App } from '@/App';
 import type { Services } from '@/appServices';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { parseDevOptions, type DevOptions } from './devOptions';
 import { DevPanel } from './DevPanel';

@@ -1,6 +1,3 @@
-import { useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/base/AppText';
 import { Chip, ChipGroup } from '@/components/base/Chip';
 import { Field } from '@/components/base/Field';
@@ -9,6 +6,8 @@ import { Row } from '@/components/base/Layout';
 import { Note } from '@/components/base/Note';
 import { addDaysToDate, toCalendarDate } from '@/lib/dates';
 import { LIGHT_COLORS, RADIUS, SPACING } from '@/theme';
+import { useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { DEV_CHOICES, type DevChoiceName, type DevOptions } from './devOptions';
 

@@ -1,10 +1,9 @@
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-
 import { createAiClient, type AiClient } from '@/api/aiClient';
 import { createDeviceServices, type Services } from '@/appServices';
 import { toCalendarDate, toLocalInstant } from '@/lib/dates';
 import { createPremiumStore } from '@/store/premiumStore';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import type { DevOptions } from './devOptions';
 import { FAKE_AI_PORT, SERVER_PORT } from './ports';

@@ -1,7 +1,6 @@
+import type { AnalysisResponse, AutofillResponse } from '@/api/aiClient';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
-
-import type { AnalysisResponse, AutofillResponse } from '@/api/aiClient';
 
 /** The first path segment, as in `http://HOST:3001/valid/ai/autofill`. */
 export type FakeAiOutcome = 'valid' | 'malformed' | 'error' | 'delayed';

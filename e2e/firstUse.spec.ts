@@ -1,6 +1,6 @@
-import { SAMPLE_PRODUCTS } from '../dev/sampleData/products';
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/test';
+import { SAMPLE_PRODUCTS } from '../dev/sampleData/products';
 
 const PRODUCT_COUNT = 12;
 const FREE_PRODUCT_COUNT = 10;

@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -7,6 +5,7 @@ import {
   XML,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+import { join } from 'node:path';
 
 /** The `file` domain is the document directory. Whatever is not excluded is backed up. */
 const CLOUD_BACKUP_RULES = { exclude: { $: { domain: 'file', path: 'photos' } } };

@@ -1,9 +1,8 @@
+import { AndroidConfig, XML } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { PHOTO_DIRECTORY } from '@/storage/photoUri';
 

@@ -1,10 +1,9 @@
-import * as fc from 'fast-check';
-
 import { addDaysToDate } from '@/lib/dates';
 import { CATALOG_INGREDIENTS } from '@/lib/ingredients/catalog';
 import { clearReminderIfUsedUp, deriveIngredients } from '@/storage/derivedFields';
 import { CATEGORIES, SCENT_PREFERENCES } from '@/types/records';
 import type { CalendarDate, ProductRecord, Status } from '@/types/records';
+import * as fc from 'fast-check';
 
 /** By default, no generated period or review is dated after this day. */
 export const GENERATED_TODAY: CalendarDate = '2027-01-20';

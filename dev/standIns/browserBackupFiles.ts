@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { BackupFileService } from '@/services/backupFiles';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { createPickedFile } from './pickedFile';
 

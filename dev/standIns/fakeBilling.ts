@@ -1,8 +1,7 @@
-import { addMonths } from 'date-fns/addMonths';
-
 import type { BillingService, PurchaseResult } from '@/services/billing';
 import type { Clock } from '@/services/clock';
 import type { Entitlement, Plan } from '@/types/premium';
+import { addMonths } from 'date-fns/addMonths';
 
 /**
  * - `success`: every call succeeds.

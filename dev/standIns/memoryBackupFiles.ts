@@ -1,7 +1,7 @@
 import type { BackupFileService } from '@/services/backupFiles';
 
-import { createPickedFile } from './pickedFile';
 import type { StandInOptions } from './operationHook';
+import { createPickedFile } from './pickedFile';
 
 export interface MemoryBackupFiles extends BackupFileService {
   /** File contents by URI. */

@@ -1,8 +1,7 @@
-import { Buffer } from 'node:buffer';
-
 import type { PhotoService } from '@/services/photos';
 import { createId } from '@/storage/createId';
 import { createPhotoUri } from '@/storage/photoUri';
+import { Buffer } from 'node:buffer';
 
 import type { StandInOptions } from './operationHook';
 

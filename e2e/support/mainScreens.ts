@@ -1,5 +1,5 @@
-import type { DevOptions } from '../../dev/devOptions';
 import type { AppPage } from './AppPage';
+import type { DevOptions } from '../../dev/devOptions';
 
 /** A state of the app: the dev options that it needs, on top of the sample data, and the way there. */
 export interface ScreenState extends DevOptions {

@@ -1,7 +1,7 @@
 import { addDaysToDate } from '@/lib/dates';
 
-import { buildRecord, buildRecords } from '../../test/support/builders';
 import { buildAnalysisRequest } from './analysisRequest';
+import { buildRecord, buildRecords } from '../../test/support/builders';
 
 const TODAY = '2027-01-20';
 

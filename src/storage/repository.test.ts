@@ -1,8 +1,8 @@
-import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { buildRecord } from '../../test/support/builders';
 import { EMPTY_DATASET } from './dataset';
 import { POINTER_KEY } from './keys';
 import { createRepository } from './repository';
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { buildRecord } from '../../test/support/builders';
 
 async function createLoadedRepository(options = {}) {
   const storage = createMemoryStorage(options);

@@ -1,6 +1,7 @@
 import { EMPTY_DATASET } from '@/storage/dataset';
 import { POINTER_KEY } from '@/storage/keys';
 
+import { getDataset } from './contentStores';
 import {
   addProduct,
   createPhotoChange,
@@ -12,7 +13,6 @@ import {
   launchStores,
   takeSnapshot,
 } from '../../test/support/recordStores';
-import { getDataset } from './contentStores';
 
 function listProductNames(stores) {
   return stores.products.getState().records.map(({ product }) => product.name);

@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { buildRuleIndex, groupProductsByRule } from '@/lib/ingredients';
 
-import { buildNamedRule } from '../../test/support/ingredientMatching';
 import { PRELOAD_DELAY_MS, preloadLabels, scheduleLabelPreloading } from './labelPreloading';
+import { buildNamedRule } from '../../test/support/ingredientMatching';
 
 /** Loads three products. Reading one label advances `performance.now` by a whole frame. */
 function loadStores() {

@@ -1,5 +1,5 @@
-import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createNetworkStore } from './networkStore';
+import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 
 describe('networkStore', () => {
   it('is online until the service reports', () => {

@@ -1,9 +1,9 @@
 import { createUnavailableBilling } from '@/services/billing';
 
+import { createPremiumStore } from './premiumStore';
 import { FakeBilling } from '../../dev/standIns/fakeBilling';
 import { createFakeClock } from '../../dev/standIns/fakeClock';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { createPremiumStore } from './premiumStore';
 
 const ENTITLEMENT_KEY = 'najimi:entitlement';
 const PLAN_ID = 'premium_monthly';

@@ -1,5 +1,6 @@
 import { FREE_PRODUCT_LIMIT } from '@/lib/premium';
 
+import { selectRecord } from './productStore';
 import { buildPeriod } from '../../test/support/builders';
 import {
   addProduct,
@@ -8,7 +9,6 @@ import {
   createRecordServices,
   launchStores,
 } from '../../test/support/recordStores';
-import { selectRecord } from './productStore';
 
 async function createProductContext(overrides = {}) {
   const services = createRecordServices();

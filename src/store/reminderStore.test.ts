@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import { addDaysToDate } from '@/lib/dates';
 import type { ProductRecord } from '@/types/records';
 
+import { createReminderStore } from './reminderStore';
 import { createFakeClock } from '../../dev/standIns/fakeClock';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { buildRecord } from '../../test/support/builders';
-import { createReminderStore } from './reminderStore';
 
 const GRANTED = { isGranted: true, canAskAgain: true };
 const UNDETERMINED = { isGranted: false, canAskAgain: true };

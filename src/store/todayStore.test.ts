@@ -1,7 +1,7 @@
 import { createDeviceClock } from '@/services/clock';
 
-import { setTimeZone } from '../../test/support/timeZone';
 import { createTodayStore, scheduleMidnightRefresh } from './todayStore';
+import { setTimeZone } from '../../test/support/timeZone';
 
 const HOUR_MS = 3_600_000;
 

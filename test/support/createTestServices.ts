@@ -2,12 +2,12 @@ import type { AiClient } from '@/api/aiClient';
 import type { Services } from '@/appServices';
 import { createRepository } from '@/storage/repository';
 
+import { createRecordServices } from './recordStores';
 import { FakeBilling } from '../../dev/standIns/fakeBilling';
 import { createFakeClock } from '../../dev/standIns/fakeClock';
 import { createFakeNetwork } from '../../dev/standIns/fakeNetwork';
 import { createFakeNotifications } from '../../dev/standIns/fakeNotifications';
 import { createFakeSystemLinks } from '../../dev/standIns/fakeSystemLinks';
-import { createRecordServices } from './recordStores';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 

@@ -8,12 +8,12 @@ import type { ProductInput, ReviewInput } from '@/store/productStore';
 import type { RuleInput } from '@/store/ruleStore';
 import type { Period } from '@/types/records';
 
+import { buildPeriod } from './builders';
 import { createFakeClock } from '../../dev/standIns/fakeClock';
 import { createMemoryBackupFiles } from '../../dev/standIns/memoryBackupFiles';
 import { createMemoryPhotos } from '../../dev/standIns/memoryPhotos';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import type { StandInOptions } from '../../dev/standIns/operationHook';
-import { buildPeriod } from './builders';
 
 /** Noon on 2027-01-20 in the local time zone. */
 export const NOW = new Date(2027, 0, 20, 12);

@@ -1,7 +1,7 @@
 import type { Period } from '@/types/records';
 
-import { buildPeriod, buildRecord } from '../../../test/support/builders';
 import { buildDayReport } from './dayReport';
+import { buildPeriod, buildRecord } from '../../../test/support/builders';
 
 const TODAY = '2027-01-20';
 const FIRST_USE = buildPeriod('in_use', '2026-11-01', '2027-01-10');

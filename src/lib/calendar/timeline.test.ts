@@ -1,7 +1,7 @@
 import type { Period } from '@/types/records';
 
-import { buildPeriod, buildRecord } from '../../../test/support/builders';
 import { buildTimeline, MIN_OPEN_STOP_DAYS } from './timeline';
+import { buildPeriod, buildRecord } from '../../../test/support/builders';
 
 const TODAY = '2027-01-20';
 

@@ -1,5 +1,5 @@
-import { buildPeriod, buildRecord } from '../../../test/support/builders';
 import { filterByStatus, searchRecords, sortRecords } from '.';
+import { buildPeriod, buildRecord } from '../../../test/support/builders';
 
 const TODAY = '2027-01-20';
 const CREAM = buildRecord({

@@ -1,5 +1,5 @@
-import { buildPeriod, buildRecord } from '../../../test/support/builders';
 import { findCollectionPatterns } from '.';
+import { buildPeriod, buildRecord } from '../../../test/support/builders';
 
 const REACTION = { redness: 2 };
 

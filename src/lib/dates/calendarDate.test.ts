@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { setTimeZone, TIME_ZONES } from '../../../test/support/timeZone';
 import {
   addDaysToDate,
   addMonthsToDate,
@@ -9,6 +8,7 @@ import {
   toCalendarDate,
   toLocalInstant,
 } from './calendarDate';
+import { setTimeZone, TIME_ZONES } from '../../../test/support/timeZone';
 
 describe('toCalendarDate', () => {
   it.each([

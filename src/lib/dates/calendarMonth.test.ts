@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { setTimeZone, TIME_ZONES } from '../../../test/support/timeZone';
 import { buildMonthGrid, countMonthDays, shiftMonth } from './calendarMonth';
+import { setTimeZone, TIME_ZONES } from '../../../test/support/timeZone';
 
 describe('shiftMonth', () => {
   it.each([

@@ -1,6 +1,6 @@
-import { getMatchConfidence } from '../../../test/support/ingredientMatching';
 import { getCatalogGroup, getCatalogIngredient, parseIngredientList } from '.';
 import { findCatalogRecord, listCatalogRecords, listGroupMembers } from './catalogIndex';
+import { getMatchConfidence } from '../../../test/support/ingredientMatching';
 
 describe('the catalog index', () => {
   it('gives no name to two ingredients or groups', () => {

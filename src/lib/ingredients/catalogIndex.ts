@@ -1,4 +1,5 @@
 import { createLazyValue } from '@/lib/memoise';
+
 import { CATALOG_GROUPS, CATALOG_INGREDIENTS } from './catalog';
 import type { CatalogGroup, CatalogIngredient, GroupId } from './catalog/types';
 import { toLookupKey } from './text/lookupKey';

@@ -1,5 +1,5 @@
-import { listDisplayNames } from '../../../test/support/ingredientMatching';
 import { compareIngredients, parseIngredientList } from '.';
+import { listDisplayNames } from '../../../test/support/ingredientMatching';
 
 const compareTexts = (firstText, secondText) =>
   compareIngredients(parseIngredientList(firstText), parseIngredientList(secondText));

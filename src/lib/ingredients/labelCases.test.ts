@@ -1,6 +1,6 @@
+import { parseIngredientList } from '.';
 import labelCases from '../../../test/fixtures/labelCases.json';
 import { getMatchConfidence } from '../../../test/support/ingredientMatching';
-import { parseIngredientList } from '.';
 
 // The cases are model-labelled, one for each kind of label.
 describe.each(labelCases)('the label $ingredientsText', (labelCase) => {

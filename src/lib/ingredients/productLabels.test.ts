@@ -1,4 +1,3 @@
-import { buildNamedRule, buildWatchIndex } from '../../../test/support/ingredientMatching';
 import {
   buildRuleIndex,
   checkProductLabel,
@@ -7,6 +6,7 @@ import {
   groupProductsByRule,
   parseIngredientList,
 } from '.';
+import { buildNamedRule, buildWatchIndex } from '../../../test/support/ingredientMatching';
 
 const buildProducts = (...texts) => texts.map((ingredientsRaw) => ({ ingredientsRaw }));
 

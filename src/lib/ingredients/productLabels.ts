@@ -1,6 +1,6 @@
+import { memoiseByObject } from '@/lib/memoise';
 import type { Product } from '@/types/records';
 
-import { memoiseByObject } from '@/lib/memoise';
 import { createEntryFilter } from './compareIngredients';
 import { checkEntries, type LabelFindings, type LabelReport } from './matching/checkLabel';
 import { findEntryMatches } from './matching/findRuleMatches';

@@ -1,5 +1,5 @@
-import { buildNamedRule } from '../../../test/support/ingredientMatching';
 import { describeName, findDuplicateRule } from '.';
+import { buildNamedRule } from '../../../test/support/ingredientMatching';
 
 describe('describeName', () => {
   it.each([

@@ -1,4 +1,5 @@
 import { memoiseByObject } from '@/lib/memoise';
+
 import { type CatalogItem, findCatalogRecord, isCatalogKey, resolveKey } from './catalogIndex';
 import { removeDuplicates } from './collections';
 import { removeAnnotations } from './parser/brackets';

@@ -1,4 +1,5 @@
 import { memoiseByObject, memoiseByText } from '@/lib/memoise';
+
 import { getCatalogId, listCoveredRecords } from './catalogIndex';
 import { listPossibleKeys } from './matching/possibleKeys';
 import { getProductEntries, type LabelledProduct } from './productLabels';

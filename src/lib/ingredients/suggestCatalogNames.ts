@@ -1,4 +1,5 @@
 import { createLazyValue } from '@/lib/memoise';
+
 import { type CatalogItem, getRecordsByKey, listCatalogRecords } from './catalogIndex';
 import { foldText } from './text/lookupKey';
 

@@ -1,4 +1,3 @@
-import { buildPeriod } from '../../../test/support/builders';
 import {
   appendPeriod,
   movePeriodDate,
@@ -6,6 +5,7 @@ import {
   removePeriod,
   separateBoundary,
 } from './historyEditing';
+import { buildPeriod } from '../../../test/support/builders';
 
 const FIRST_USE = buildPeriod('in_use', '2027-01-01', '2027-01-10');
 const PERIODS = [FIRST_USE, buildPeriod('stopped', '2027-01-10')];

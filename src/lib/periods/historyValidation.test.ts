@@ -1,5 +1,5 @@
-import { buildPeriod } from '../../../test/support/builders';
 import { findFutureDateErrors, findOrderErrors, isValidHistory } from './historyValidation';
+import { buildPeriod } from '../../../test/support/builders';
 
 const FIRST_USE = buildPeriod('in_use', '2027-01-01', '2027-01-10');
 

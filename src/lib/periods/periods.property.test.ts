@@ -3,7 +3,6 @@ import * as fc from 'fast-check';
 import { toCalendarDate } from '@/lib/dates';
 import { STATUSES, type Period, type Status } from '@/types/records';
 
-import { setTimeZone, TIME_ZONES } from '../../../test/support/timeZone';
 import {
   applyStatusChange,
   countSpanDays,
@@ -12,6 +11,7 @@ import {
   getCurrentStatus,
   isValidHistory,
 } from '.';
+import { setTimeZone, TIME_ZONES } from '../../../test/support/timeZone';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,5 +1,5 @@
-import { buildPeriod } from '../../../test/support/builders';
 import { applyStatusChange, createInitialPeriods } from './statusChange';
+import { buildPeriod } from '../../../test/support/builders';
 
 const TODAY = '2027-01-20';
 

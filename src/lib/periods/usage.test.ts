@@ -1,4 +1,3 @@
-import { buildPeriod } from '../../../test/support/builders';
 import {
   countSpanDays,
   countUseDays,
@@ -6,6 +5,7 @@ import {
   findLastUseDate,
   findOpeningDate,
 } from './usage';
+import { buildPeriod } from '../../../test/support/builders';
 
 const TODAY = '2027-01-20';
 const FIRST_USE = buildPeriod('in_use', '2027-01-01', '2027-01-10');

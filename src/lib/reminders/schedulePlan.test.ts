@@ -1,6 +1,6 @@
+import { planSchedule } from './schedulePlan';
 import { buildRecord } from '../../../test/support/builders';
 import { setTimeZone } from '../../../test/support/timeZone';
-import { planSchedule } from './schedulePlan';
 
 const PRODUCT = { id: 'toner', name: 'Toner', reminderDate: '2027-01-25' };
 const REMINDER = {

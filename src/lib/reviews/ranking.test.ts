@@ -1,5 +1,5 @@
-import { buildRecord } from '../../../test/support/builders';
 import { countReviews, rankProducts } from './ranking';
+import { buildRecord } from '../../../test/support/builders';
 
 describe('rankProducts', () => {
   it('omits products without a review', () => {

@@ -1,5 +1,5 @@
-import { buildRecord, buildReview } from '../../../test/support/builders';
 import { classifyOutcome, findWorstReaction, isReaction, listReactionAspects } from './reactions';
+import { buildRecord, buildReview } from '../../../test/support/builders';
 
 describe('isReaction', () => {
   it.each(['redness', 'tightness', 'breakouts'])('returns true for %s at level 2', (aspect) => {

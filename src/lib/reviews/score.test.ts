@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { ASPECTS, MAX_LEVEL } from '@/types/records';
 
-import { buildReview } from '../../../test/support/builders';
 import {
   buildLevels,
   calculateAverageLevels,
@@ -10,6 +9,7 @@ import {
   findLatestReview,
   sortReviewsNewestFirst,
 } from './score';
+import { buildReview } from '../../../test/support/builders';
 
 describe('calculateScore', () => {
   it('returns 78 for levels 1, 0, 2, 0, 1, 0', () => {

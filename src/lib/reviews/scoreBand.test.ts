@@ -1,5 +1,5 @@
-import { buildReview } from '../../../test/support/builders';
 import { getScoreBand } from './scoreBand';
+import { buildReview } from '../../../test/support/builders';
 
 it.each([
   [83, 'high', { oiliness: 3 }],

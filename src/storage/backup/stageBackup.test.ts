@@ -1,3 +1,5 @@
+import { BYTE_LIMITS } from './backupFormat';
+import { stageBackup } from './stageBackup';
 import { createMemoryPhotos } from '../../../dev/standIns/memoryPhotos';
 import { createPickedFile } from '../../../dev/standIns/pickedFile';
 import { buildRule } from '../../../test/support/builders';
@@ -6,8 +8,6 @@ import {
   ignoreProgress,
   launchPopulatedStores,
 } from '../../../test/support/recordStores';
-import { BYTE_LIMITS } from './backupFormat';
-import { stageBackup } from './stageBackup';
 
 let backupText;
 let photos;

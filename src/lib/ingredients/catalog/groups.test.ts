@@ -1,6 +1,6 @@
+import { CATALOG_GROUPS, CATALOG_INGREDIENTS } from '.';
 import { buildRuleIndex, findRuleMatches, parseIngredientList } from '..';
 import { listGroupMembers } from '../catalogIndex';
-import { CATALOG_GROUPS, CATALOG_INGREDIENTS } from '.';
 import type { GroupId } from './types';
 
 function listMemberIds(groupId: GroupId) {

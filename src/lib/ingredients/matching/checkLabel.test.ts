@@ -1,5 +1,5 @@
-import { buildNamedRule, buildWatchIndex } from '../../../../test/support/ingredientMatching';
 import { buildRuleIndex, checkLabel } from '..';
+import { buildNamedRule, buildWatchIndex } from '../../../../test/support/ingredientMatching';
 
 describe('checkLabel', () => {
   const ruleIndex = buildRuleIndex([

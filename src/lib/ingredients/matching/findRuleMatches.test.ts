@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
+import { buildRuleIndex, findRuleMatches, normaliseName, parseIngredientList } from '..';
 import labelCases from '../../../../test/fixtures/labelCases.json';
 import {
   buildNamedRule,
   buildWatchIndex,
   getMatchConfidence,
 } from '../../../../test/support/ingredientMatching';
-import { buildRuleIndex, findRuleMatches, normaliseName, parseIngredientList } from '..';
 
 describe('an exact match', () => {
   it.each([

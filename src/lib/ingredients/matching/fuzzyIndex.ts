@@ -1,6 +1,6 @@
 import { appendToKey, EMPTY_LIST } from '../collections';
-import { hasCjkCharacter } from '../text/normaliseLabelText';
 import { isWithinEditDistance } from './editDistance';
+import { hasCjkCharacter } from '../text/normaliseLabelText';
 
 /** The shortest keys that tolerate one and two edits. A kana or Hangul syllable carries more. */
 const MIN_LATIN_LENGTH_FOR_ONE_EDIT = 6;

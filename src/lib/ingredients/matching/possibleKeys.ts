@@ -1,4 +1,5 @@
 import { memoiseByObject } from '@/lib/memoise';
+
 import {
   FRAGRANCE_CATALOG_ID,
   isCatalogKey,
@@ -7,8 +8,8 @@ import {
 } from '../catalogIndex';
 import { EMPTY_LIST } from '../collections';
 import { isCompoundName } from '../parser/synonyms';
-import { hasCjkCharacter } from '../text/normaliseLabelText';
 import { foldText, toLookupKey } from '../text/lookupKey';
+import { hasCjkCharacter } from '../text/normaliseLabelText';
 import type { ParsedName } from '../types';
 
 const MAX_CATALOG_KEY_LENGTH = 60;

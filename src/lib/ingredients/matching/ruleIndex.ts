@@ -1,4 +1,5 @@
 import { createLazyValue, memoiseByObject } from '@/lib/memoise';
+
 import { findCatalogRecord, isCatalogKey, listCoveredRecords, resolveKey } from '../catalogIndex';
 import { appendToKey, concatLists, EMPTY_LIST, removeDuplicates } from '../collections';
 import { listNormalisedKeys } from '../normalisedFields';

@@ -1,4 +1,5 @@
 import { createLazyValue, memoiseByObject } from '@/lib/memoise';
+
 import { FRAGRANCE_ALLERGENS } from '../catalog/data/fragranceAllergens';
 import type { CatalogIngredient, GroupId } from '../catalog/types';
 import { findCatalogRecord, FRAGRANCE_CATALOG_ID, listCoveredRecords } from '../catalogIndex';

@@ -1,4 +1,5 @@
 import { createLazyValue, memoiseByObject } from '@/lib/memoise';
+
 import { CATALOG_INGREDIENTS } from '../catalog';
 import { hasNameCharacter } from '../text/lookupKey';
 import type { ParsedName } from '../types';

@@ -1,4 +1,5 @@
 import { memoiseByText } from '@/lib/memoise';
+
 import { normaliseLabelText } from '../text/normaliseLabelText';
 import { normaliseName } from '../text/normaliseName';
 import type { IngredientEntry } from '../types';

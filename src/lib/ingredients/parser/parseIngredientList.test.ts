@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { listDisplayNames } from '../../../../test/support/ingredientMatching';
 import { parseIngredientList } from '..';
+import { listDisplayNames } from '../../../../test/support/ingredientMatching';
 
 const parseNames = (text) => listDisplayNames(parseIngredientList(text));
 

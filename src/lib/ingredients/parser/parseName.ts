@@ -1,4 +1,5 @@
 import { memoiseByText } from '@/lib/memoise';
+
 import { findCatalogRecord, getCatalogId, isCatalogKey, resolveKey } from '../catalogIndex';
 import { EMPTY_LIST, removeDuplicates } from '../collections';
 import { hasNameCharacter, toLookupKey } from '../text/lookupKey';

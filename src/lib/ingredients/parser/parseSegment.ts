@@ -1,4 +1,5 @@
 import { memoiseByText } from '@/lib/memoise';
+
 import { EMPTY_LIST } from '../collections';
 import { hasNameCharacter } from '../text/lookupKey';
 import type { ParsedName } from '../types';

@@ -1,6 +1,6 @@
-import { CJK_RANGES } from '../text/normaliseLabelText';
 import { CJK_ABSENCE_CLAIM, PREFIXED_ABSENCE_CLAIM, SUFFIXED_ABSENCE_CLAIM } from './absenceClaims';
 import { CONCENTRATION_SOURCE } from './parseName';
+import { CJK_RANGES } from '../text/normaliseLabelText';
 
 interface Rewrite {
   pattern: RegExp;

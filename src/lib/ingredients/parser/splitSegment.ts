@@ -1,7 +1,7 @@
-import { CJK_RANGES } from '../text/normaliseLabelText';
 import { splitAtUnpairedBrackets } from './brackets';
 import { KEYWORD, rewriteSegment } from './rewriteSegment';
 import { splitAtCommas } from './splitAtCommas';
+import { CJK_RANGES } from '../text/normaliseLabelText';
 
 interface Fragment {
   text: string;

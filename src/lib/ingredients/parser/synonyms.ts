@@ -1,6 +1,6 @@
 import { isCatalogKey } from '../catalogIndex';
-import { toLookupKey } from '../text/lookupKey';
 import { removeAnnotations } from './brackets';
+import { toLookupKey } from '../text/lookupKey';
 
 /** A slash or backslash outside round brackets. */
 export const SLASH = /[\\/](?![^()]{0,80}\))/;

@@ -1,5 +1,5 @@
-import { listDisplayNames } from '../../../../test/support/ingredientMatching';
 import { findPatterns, parseIngredientList } from '..';
+import { listDisplayNames } from '../../../../test/support/ingredientMatching';
 
 function findTextPatterns(reactedTexts, toleratedTexts) {
   const buildProducts = (texts, outcome) =>
