@@ -36,6 +36,12 @@ export const INSIGHT_STATES: Record<string, ScreenState> = {
       await app.tapEach('Back', 'Compatibility', 'Select Hand Balm', /Select Ceramide/, 'Compare');
     },
   },
+  'compare-deleted-product': {
+    async open(app) {
+      await selectTwoProducts(app);
+      await app.tapEach('Compare', /Average score Vita C/, 'Delete product', 'Delete');
+    },
+  },
   'patterns-empty': { scenario: 'empty', open: (app) => app.tapEach('Compatibility', 'Patterns') },
   'tendency-locked': { open: openSkinTendency },
   'tendency-threshold': { scenario: 'empty', plan: 'premium', open: openSkinTendency },

@@ -10,6 +10,11 @@ async function pickBackup(app: AppPage, filePath: string) {
   await app.chooseFile(() => app.tap('Choose a file'), filePath);
 }
 
+/** A backup yields to a timer between chunks, so this holds it at its first progress report. */
+async function suspendTimers(app: AppPage) {
+  await app.page.evaluate('void (window.setTimeout = () => 0)');
+}
+
 const UPGRADE_ROW = /Get Najimi Premium/;
 
 export const SETTINGS_STATES: Record<string, ScreenState> = {
@@ -46,6 +51,29 @@ export const SETTINGS_STATES: Record<string, ScreenState> = {
       await app.openTab('Settings');
       await pickBackup(app, await app.exportBackup());
       await app.getText('In this backup').waitFor();
+    },
+  },
+  'export-progress': {
+    scenario: 'generated200',
+    async open(app) {
+      await app.openTab('Settings');
+      await suspendTimers(app);
+      await app.tap(/Export backup/);
+    },
+  },
+  'import-progress': {
+    scenario: 'generated200',
+    async open(app) {
+      await app.openTab('Settings');
+      const backupPath = await app.exportBackup();
+      await suspendTimers(app);
+      await pickBackup(app, backupPath);
+    },
+  },
+  'render-error': {
+    async open(app) {
+      await app.page.evaluate('Array.prototype.findLast = undefined');
+      await app.tapEach(/Vita C/, 'Add review');
     },
   },
   'delete-all': { open: openFromSettings(/Delete all data/) },

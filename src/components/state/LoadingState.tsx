@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
@@ -10,9 +10,10 @@ interface LoadingStateProps {
   message: string;
   /** From 0 to 1. Without it, a spinner is shown. */
   progress?: number;
+  artwork?: ReactNode;
 }
 
-export function LoadingState({ message, progress }: LoadingStateProps): ReactElement {
+export function LoadingState({ message, progress, artwork }: LoadingStateProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const percent = progress === undefined ? undefined : Math.round(progress * 100);
@@ -31,6 +32,7 @@ export function LoadingState({ message, progress }: LoadingStateProps): ReactEle
       justify="center"
       style={styles.state}
     >
+      {artwork && <View style={styles.artwork}>{artwork}</View>}
       {percent === undefined ? (
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
       ) : (
@@ -47,6 +49,7 @@ export function LoadingState({ message, progress }: LoadingStateProps): ReactEle
 
 const useStyles = createThemedStyles(({ colors }) => ({
   state: { flexGrow: 1, padding: SPACING.xl },
+  artwork: { marginBottom: SPACING.md },
   track: { alignSelf: 'stretch', borderRadius: RADIUS.pill, backgroundColor: colors.divider },
   bar: { minWidth: 10, height: 10, borderRadius: RADIUS.pill },
 }));

@@ -27,6 +27,7 @@ export function ImportBackupScreen({ navigation }: StackScreenProps<'ImportBacku
     return (
       <Screen header={header}>
         <LoadingState
+          artwork={<IconArtwork icon="download-outline" />}
           message={backup ? t('backup.importing') : t('backup.reading')}
           progress={progress}
         />
