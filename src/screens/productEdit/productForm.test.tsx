@@ -142,7 +142,7 @@ describe('a new product', () => {
       await pressButton('Save');
 
       expectHeading('Worth a closer look');
-      expectText(/only “Parfum”, which could include Linalool/);
+      expectText(/not itemised in full, so “Parfum” could include Linalool/);
     });
   });
 
@@ -229,4 +229,13 @@ describe('an existing product', () => {
 
     expectHeading('No longer here');
   });
+});
+
+it('does not claim a watch check on the save sheet when the Watch list is empty', async () => {
+  await renderApp({ rules: [buildRule({ kind: 'good', name: 'Glycerin' })] });
+  await fillNewProduct('Rice Toner');
+  await enterText('Ingredients', 'Aqua, Glycerin');
+  await pressButton('Save');
+
+  expectHeading('1 from your Good list');
 });
