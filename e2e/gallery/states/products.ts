@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { AppPage } from '../../support/AppPage';
 import { fillNewProduct, openProduct, type ScreenState } from '../../support/mainScreens';
 
@@ -60,7 +62,13 @@ export const PRODUCT_STATES: Record<string, ScreenState> = {
     },
   },
   'edit-date': { open: (app) => app.tapEach('Add product', /^Started/) },
-  'edit-date-month': { open: (app) => app.tapEach('Add product', /^Use up by/, /January 2027/) },
+  'edit-date-month': {
+    async open(app) {
+      await app.tapEach('Add product', /^Use up by/);
+      await expect(app.getControl('Today')).toBeInViewport({ ratio: 1 });
+      await app.tap(/January 2027/);
+    },
+  },
   'edit-paste': {
     async open(app) {
       await fillNewProduct(app);
@@ -135,7 +143,7 @@ export const PRODUCT_STATES: Record<string, ScreenState> = {
       await app.page.mouse.wheel(0, 2_000);
     },
   },
-  'detail-ingredient': { open: (app) => app.tapEach(/Vita C/, /^Niacinamide/) },
+  'detail-ingredient': { open: (app) => app.tapEach(/Vita C/, /^Alcohol Denat/) },
   'detail-status': { open: (app) => app.tapEach(/Vita C/, 'Change status') },
   'detail-status-changed': { open: (app) => stopProduct(app, 'Vita C') },
   'detail-remove-reminder': { open: (app) => stopProduct(app, 'Airy UV') },

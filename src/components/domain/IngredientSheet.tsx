@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/base/AppText';
 import { Banner } from '@/components/base/Banner';
 import { Button, ButtonRow } from '@/components/base/Button';
 import { Column, Row } from '@/components/base/Layout';
+import { LinkButton } from '@/components/base/LinkButton';
 import { SheetHeader, useSheet } from '@/components/base/overlay/Sheet';
 import { SectionLabel } from '@/components/base/SectionLabel';
 import { Tag } from '@/components/base/Tag';
@@ -24,6 +25,8 @@ import { RULE_KINDS, type RuleKind } from '@/types/records';
 
 import { getMatchKind, MATCH_APPEARANCES } from './matchAppearance';
 import { ProductChips } from './ProductChips';
+
+const COLLAPSED_NAME_COUNT = 6;
 
 interface IngredientSelection {
   entry: IngredientEntry;
@@ -82,12 +85,7 @@ function IngredientSheet({
           message={t(`ingredient.matchedBy.${getMatchKind(match)}`, { name: match.rule.name })}
         />
       )}
-      {otherNames.length > 0 && (
-        <Column gap="xs">
-          <SectionLabel>{t('ingredient.otherNames')}</SectionLabel>
-          <AppText>{joinNames(otherNames)}</AppText>
-        </Column>
-      )}
+      {otherNames.length > 0 && <OtherNames names={otherNames} />}
       {ingredient?.groups && (
         <Column gap="sm">
           <SectionLabel>{t('ingredient.groups')}</SectionLabel>
@@ -122,5 +120,22 @@ function IngredientSheet({
         ))}
       </ButtonRow>
     </>
+  );
+}
+
+function OtherNames({ names }: { names: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const { joinNames } = useCatalogText();
+  const [visibleCount, setVisibleCount] = useState(COLLAPSED_NAME_COUNT);
+  return (
+    <Column gap="xs">
+      <Row justify="space-between">
+        <SectionLabel>{t('ingredient.otherNames')}</SectionLabel>
+        {names.length > visibleCount && (
+          <LinkButton label={t('common.showAll')} onPress={() => setVisibleCount(names.length)} />
+        )}
+      </Row>
+      <AppText>{joinNames(names, visibleCount)}</AppText>
+    </Column>
   );
 }
