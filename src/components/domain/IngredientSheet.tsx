@@ -62,7 +62,7 @@ function IngredientSheet({
   onChoose,
 }: IngredientSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { getEntryName, getGroupName, joinNames } = useCatalogText();
+  const { getEntryName, getGroupName } = useCatalogText();
   const records = useProductStore((state) => state.records);
   const rules = useRuleStore((state) => state.rules);
   const ingredient = getCatalogIngredient(entry.catalogId);
