@@ -6,6 +6,14 @@ describe('networkStore', () => {
     expect(createNetworkStore().getState().isOffline).toBe(false);
   });
 
+  it('notifies no subscriber when the state is unchanged', () => {
+    const store = createNetworkStore();
+    const listener = jest.fn();
+    store.subscribe(listener);
+    store.getState().setOffline(false);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('follows the network service', () => {
     const store = createNetworkStore();
     const network = createFakeNetwork();

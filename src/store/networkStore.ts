@@ -6,8 +6,11 @@ export interface NetworkState {
 }
 
 export function createNetworkStore(): StoreApi<NetworkState> {
-  return createStore<NetworkState>()((set) => ({
+  return createStore<NetworkState>()((set, get) => ({
     isOffline: false,
-    setOffline: (isOffline) => set({ isOffline }),
+    setOffline(isOffline) {
+      // NetInfo also reports other changes, and each update here starts an entitlement check.
+      if (isOffline !== get().isOffline) set({ isOffline });
+    },
   }));
 }
