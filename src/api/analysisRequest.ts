@@ -1,4 +1,5 @@
 import { getProductEntries } from '@/lib/ingredients';
+import { removeDuplicates } from '@/lib/lists';
 import { countUseDays } from '@/lib/periods';
 import {
   buildLevels,
@@ -26,7 +27,7 @@ function summariseProduct(
     category: product.category,
     levels: buildLevels((aspect) => Number(averageLevels[aspect].toFixed(2))),
     useDays: countUseDays(periods, today),
-    ingredients: [...new Set(catalogIds)],
+    ingredients: removeDuplicates(catalogIds),
   };
 }
 

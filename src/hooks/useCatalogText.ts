@@ -9,6 +9,7 @@ import {
   type IngredientEntry,
   type MatchableRule,
 } from '@/lib/ingredients';
+import { removeDuplicates } from '@/lib/lists';
 
 const PREVIEW_NAME_COUNT = 2;
 
@@ -59,7 +60,7 @@ export function useCatalogText(): CatalogText {
         return t('rule.groupSize', { count: description.members.length });
       const catalogNames =
         description.type === 'ingredient' ? listOtherNames(description.ingredient, name) : [];
-      return joinNames([...new Set([...aliases, ...catalogNames])], PREVIEW_NAME_COUNT);
+      return joinNames(removeDuplicates([...aliases, ...catalogNames]), PREVIEW_NAME_COUNT);
     },
   };
 }

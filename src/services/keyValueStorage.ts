@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { splitIntoBatches } from '@/lib/batches';
+import { splitIntoBatches } from '@/lib/lists';
 
 type StoredEntry = readonly [key: string, value: string | null];
 

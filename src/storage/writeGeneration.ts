@@ -1,5 +1,5 @@
-import { splitIntoBatches } from '@/lib/batches';
 import { attemptCleanup } from '@/lib/cleanup';
+import { splitIntoBatches } from '@/lib/lists';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { createId } from './createId';

@@ -1,3 +1,4 @@
+import { buildLevels } from '@/lib/reviews';
 import { cleanText } from '@/lib/text';
 import { createId } from '@/storage/createId';
 import { deriveIngredients } from '@/storage/derivedFields';
@@ -75,27 +76,16 @@ export function replaceHistory(record: ProductRecord, periods: Period[]): Produc
 }
 
 function buildReview(
-  {
-    date,
-    redness,
-    tightness,
-    oiliness,
-    pores,
-    breakouts,
-    scent,
-    scentPreference,
-    memo,
-  }: ReviewInput,
+  input: ReviewInput,
   { id, productId, createdAt }: Pick<Review, 'id' | 'productId' | 'createdAt'>,
 ): Review {
-  const levels: Levels = { redness, tightness, oiliness, pores, breakouts, scent };
   const review = {
     id,
     productId,
-    date,
-    ...levels,
-    scentPreference,
-    memo: cleanText(memo),
+    date: input.date,
+    ...buildLevels((aspect) => input[aspect]),
+    scentPreference: input.scentPreference,
+    memo: cleanText(input.memo),
     createdAt,
   };
   return validateValue(reviewSchema, review);

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { removeDuplicates } from '@/lib/lists';
 import { cleanText } from '@/lib/text';
 import { createId } from '@/storage/createId';
 import { deriveRuleKeys } from '@/storage/derivedFields';
@@ -24,7 +25,7 @@ function buildRule({ kind, name, aliases, note }: RuleInput, id: string): Ingred
     id,
     kind,
     name: cleanText(name),
-    aliases: [...new Set(aliases.map(cleanText))].filter((alias) => alias !== ''),
+    aliases: removeDuplicates(aliases.map(cleanText)).filter((alias) => alias !== ''),
     note: cleanText(note),
   };
   return deriveRuleKeys(validateValue(ruleSchema, rule));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/base/Banner';
 import { listOtherNames, useCatalogText } from '@/hooks/useCatalogText';
 import { describeName } from '@/lib/ingredients';
+import { removeDuplicates } from '@/lib/lists';
 
 const COLLAPSED_NAME_COUNT = 8;
 
@@ -20,7 +21,7 @@ export function RuleCoverage({ ruleNames }: { ruleNames: string[] }): ReactEleme
   }
 
   const isGroup = describeName(ruleNames[0]).type === 'group';
-  const names = [...new Set(ruleNames.flatMap(listCoveredNames))];
+  const names = removeDuplicates(ruleNames.flatMap(listCoveredNames));
   if (names.length === 0) {
     return <Banner tone="neutral" icon="information-circle" message={t('rule.spellingOnly')} />;
   }

@@ -1,4 +1,3 @@
-export { CATALOG_GROUPS } from './catalog';
 export type { CatalogGroup, CatalogIngredient, GroupId } from './catalog/types';
 export { getCatalogGroup, getCatalogIngredient } from './catalogIndex';
 export { compareIngredients, type IngredientComparison } from './compareIngredients';

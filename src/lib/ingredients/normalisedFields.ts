@@ -1,4 +1,5 @@
-import { removeDuplicates } from './collections';
+import { removeDuplicates } from '@/lib/lists';
+
 import { parseIngredientList } from './parser/parseIngredientList';
 import { normaliseName } from './text/normaliseName';
 import type { RuleNames } from './types';

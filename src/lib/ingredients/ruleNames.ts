@@ -1,7 +1,7 @@
+import { removeDuplicates } from '@/lib/lists';
 import { memoiseByObject } from '@/lib/memoise';
 
 import { type CatalogItem, findCatalogRecord, isCatalogKey, resolveKey } from './catalogIndex';
-import { removeDuplicates } from './collections';
 import { removeAnnotations } from './parser/brackets';
 import { isKnownName, parseName } from './parser/parseName';
 import { normaliseLabelText } from './text/normaliseLabelText';

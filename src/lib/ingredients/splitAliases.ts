@@ -1,4 +1,5 @@
-import { removeDuplicates } from './collections';
+import { removeDuplicates } from '@/lib/lists';
+
 import { splitAtCommas } from './parser/splitAtCommas';
 import { normaliseLabelText } from './text/normaliseLabelText';
 

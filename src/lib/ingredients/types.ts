@@ -35,8 +35,7 @@ export interface IngredientEntry {
 }
 
 /** The fields of a rule that matching reads. A match returns the object that it was given. */
-export type MatchableRule = Pick<IngredientRule, 'id' | 'kind' | 'name' | 'aliases'> &
-  Partial<Pick<IngredientRule, 'note'>>;
+export type MatchableRule = Pick<IngredientRule, 'id' | 'kind' | 'name' | 'aliases'>;
 
 export type RuleNames = Pick<IngredientRule, 'name' | 'aliases'>;
 

@@ -11,6 +11,7 @@ import { useFormActions } from '@/components/base/useFormActions';
 import { useRuleStore } from '@/hooks/useStores';
 import { findDuplicateRule, splitAliases } from '@/lib/ingredients';
 import { MAX_ALIAS_COUNT, MAX_RULE_NOTE_LENGTH } from '@/lib/limits';
+import { removeDuplicates } from '@/lib/lists';
 import type { StackScreenProps } from '@/navigation/routes';
 import { playSaveHaptic } from '@/services/haptics';
 import type { RuleInput } from '@/store/ruleStore';
@@ -47,7 +48,7 @@ export function RuleEditScreen({ route }: StackScreenProps<'RuleEdit'>): ReactEl
     const message = describeDuplicate(duplicate);
     if (ruleId || duplicate.kind === input.kind)
       return setError('name', { message }, { shouldFocus: true });
-    const aliases = [...new Set([...duplicate.aliases, ...input.aliases])];
+    const aliases = removeDuplicates([...duplicate.aliases, ...input.aliases]);
     if (aliases.length > MAX_ALIAS_COUNT) {
       const limit = MAX_ALIAS_COUNT - duplicate.aliases.length;
       return setError('aliasText', { message: t('rule.tooManyAliases', { limit }) });

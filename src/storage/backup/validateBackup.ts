@@ -1,6 +1,6 @@
 import { array, number, object, type Schema, ValidationError } from 'yup';
 
-import { splitIntoBatches } from '@/lib/batches';
+import { splitIntoBatches } from '@/lib/lists';
 import type { IngredientRule, ProductRecord, Timestamp } from '@/types/records';
 
 import { DataError } from '../dataError';

@@ -1,6 +1,6 @@
-import { splitIntoBatches } from '@/lib/batches';
 import { attemptCleanup } from '@/lib/cleanup';
 import { toCalendarDate } from '@/lib/dates';
+import { splitIntoBatches } from '@/lib/lists';
 import type { AppendText, BackupFileService } from '@/services/backupFiles';
 import type { PhotoService } from '@/services/photos';
 import type { ProductRecord } from '@/types/records';

@@ -1,4 +1,5 @@
-import { concatLists, EMPTY_LIST, removeDuplicates } from '../collections';
+import { concatLists, EMPTY_LIST, removeDuplicates } from '@/lib/lists';
+
 import type { IngredientEntry, RuleMatch } from '../types';
 import { isWatchTarget, type RuleIndex } from './ruleIndex';
 

@@ -1,4 +1,5 @@
-import { appendToKey, EMPTY_LIST } from '../collections';
+import { appendToKey, EMPTY_LIST } from '@/lib/lists';
+
 import { isWithinEditDistance } from './editDistance';
 import { hasCjkCharacter } from '../text/normaliseLabelText';
 

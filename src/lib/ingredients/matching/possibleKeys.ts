@@ -1,3 +1,4 @@
+import { EMPTY_LIST } from '@/lib/lists';
 import { memoiseByObject } from '@/lib/memoise';
 
 import {
@@ -6,7 +7,6 @@ import {
   listCoveredRecords,
   resolveKey,
 } from '../catalogIndex';
-import { EMPTY_LIST } from '../collections';
 import { isCompoundName } from '../parser/synonyms';
 import { foldText, toLookupKey } from '../text/lookupKey';
 import { hasCjkCharacter } from '../text/normaliseLabelText';

@@ -1,7 +1,7 @@
+import { appendToKey, concatLists, EMPTY_LIST, removeDuplicates } from '@/lib/lists';
 import { createLazyValue, memoiseByObject } from '@/lib/memoise';
 
 import { findCatalogRecord, isCatalogKey, listCoveredRecords, resolveKey } from '../catalogIndex';
-import { appendToKey, concatLists, EMPTY_LIST, removeDuplicates } from '../collections';
 import { listNormalisedKeys } from '../normalisedFields';
 import { listRuleKeys } from '../ruleNames';
 import { toLookupKey } from '../text/lookupKey';

@@ -1,7 +1,7 @@
+import { EMPTY_LIST, removeDuplicates } from '@/lib/lists';
 import { memoiseByText } from '@/lib/memoise';
 
 import { findCatalogRecord, getCatalogId, isCatalogKey, resolveKey } from '../catalogIndex';
-import { EMPTY_LIST, removeDuplicates } from '../collections';
 import { hasNameCharacter, toLookupKey } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { listAnnotations, removeAnnotations } from './brackets';

@@ -1,6 +1,6 @@
+import { EMPTY_LIST } from '@/lib/lists';
 import { memoiseByText } from '@/lib/memoise';
 
-import { EMPTY_LIST } from '../collections';
 import { hasNameCharacter } from '../text/lookupKey';
 import type { ParsedName } from '../types';
 import { splitAtAmbiguousDelimiters } from './ambiguousDelimiters';

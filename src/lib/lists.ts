@@ -19,3 +19,10 @@ export function concatLists<Value>(
 export function removeDuplicates<Value>(values: readonly Value[]): Value[] {
   return values.length < 2 ? values.slice() : [...new Set(values)];
 }
+
+/** Returns consecutive slices of at most `batchSize` items, and none for an empty `items`. */
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

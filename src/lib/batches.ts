@@ -1,6 +1,0 @@
-/** Returns consecutive slices of at most `batchSize` items, and none for an empty `items`. */
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
